@@ -1,0 +1,61 @@
+// What every request to Firebase shares: the timeout, the error codes and response validation.
+
+import { ERROR_CODES, FivelineError } from '@fiveline/contract/errors.js';
+import { REQUEST_TIMEOUT_MS } from '@fiveline/contract/limits.js';
+import * as v from 'valibot';
+
+const ServerErrorDetailsSchema = v.object({
+  code: v.picklist(Object.values(ERROR_CODES)),
+  retryAfterSeconds: v.optional(v.pipe(v.number(), v.finite())),
+});
+
+const CODE_BY_FIREBASE_CODE = {
+  'auth/network-request-failed': ERROR_CODES.noConnection,
+  'functions/deadline-exceeded': ERROR_CODES.timeout,
+  'functions/unauthenticated': ERROR_CODES.unauthenticated,
+  'permission-denied': ERROR_CODES.unauthenticated,
+  unauthenticated: ERROR_CODES.unauthenticated,
+  unavailable: ERROR_CODES.noConnection,
+};
+
+/** Converts an error of the Firebase SDK, raised by `operation`, to a `FivelineError`. */
+export function convertFirebaseError(operation, error) {
+  if (error instanceof FivelineError) return error;
+
+  const details = v.safeParse(ServerErrorDetailsSchema, error.details);
+  const { code, retryAfterSeconds } = details.success
+    ? details.output
+    : { code: CODE_BY_FIREBASE_CODE[error.code] ?? ERROR_CODES.serverError };
+  return new FivelineError(code, `${operation} failed with code ${code}`, {
+    retryAfterSeconds,
+    cause: error,
+  });
+}
+
+/** @throws {FivelineError} The converted rejection of `promise`, or `timeout`. */
+export async function awaitRequest(operation, promise) {
+  let timerId;
+  const timeout = new Promise((resolve, reject) => {
+    timerId = setTimeout(() => {
+      const message = `${operation} exceeded ${REQUEST_TIMEOUT_MS} ms`;
+      reject(new FivelineError(ERROR_CODES.timeout, message));
+    }, REQUEST_TIMEOUT_MS);
+  });
+  try {
+    return await Promise.race([promise, timeout]);
+  } catch (error) {
+    throw convertFirebaseError(operation, error);
+  } finally {
+    clearTimeout(timerId);
+  }
+}
+
+/** @throws {FivelineError} `invalid-response` if `data` does not match `schema`. */
+export function parseResponse(operation, schema, data) {
+  const result = v.safeParse(schema, data);
+  if (!result.success) {
+    const path = v.getDotPath(result.issues[0]) ?? 'the root';
+    throw new FivelineError(ERROR_CODES.invalidResponse, `${operation}: invalid value at ${path}`);
+  }
+  return result.output;
+}

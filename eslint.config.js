@@ -1,0 +1,134 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const TEST_FILES = ['**/*.test.{js,jsx}', '**/test/**'];
+
+const DEV_CODE = { regex: '^@fiveline/dev|(^|/)dev/', message: 'Shipped code never imports dev/.' };
+const FIREBASE_SDK = {
+  regex: '^@?firebase/',
+  message: 'Only client/backend/ imports the Firebase client SDK.',
+};
+const DEVICE_MODULES = {
+  regex:
+    '^(expo(?!-(font|status-bar)$)(-|$)|@react-native-|react-native-(webrtc|incall-manager|libsodium|notify-kit))|/native/',
+  message: 'Only app/src/native/ imports device modules. Use an adapter from `services`.',
+};
+const ICON_INDEX = {
+  regex: '^lucide-react-native$',
+  message: 'Import one icon (lucide-react-native/icons/<name>): the index adds 2.5 MB.',
+};
+
+function createLayerPattern(directories) {
+  return {
+    regex: `^\\.\\.?/(.*/)?(${directories.join('|')})/`,
+    message: 'Imports run one way: screens, components, hooks, store, services, client, contract.',
+  };
+}
+
+function createWorkspacePattern(workspaces) {
+  return {
+    regex: `^@fiveline/(${workspaces.join('|')})`,
+    message: 'Imports run one way: app and web, client, contract. Functions import only contract.',
+  };
+}
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_CODE, ...patterns] }] },
+  };
+}
+
+const APP_PATTERNS = [FIREBASE_SDK, ICON_INDEX, createWorkspacePattern(['web', 'functions'])];
+const CLIENT_PATTERNS = [
+  createWorkspacePattern(['app', 'web', 'functions']),
+  { regex: '^(react|expo)', message: 'client/ holds no UI and no device module.' },
+];
+const UI_DIRECTORIES = ['screens', 'navigation', 'components', 'hooks', 'context'];
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', 'app/android/', 'app/ios/'] },
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,jsx,mjs,cjs}'],
+    rules: {
+      eqeqeq: 'error',
+      'no-shadow': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['{app,web,dev}/**/*.{js,jsx}'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+
+  {
+    files: ['{app,client}/**'],
+    languageOptions: { globals: globals['shared-node-browser'] },
+  },
+  { files: ['app/**'], languageOptions: { globals: { process: 'readonly', require: 'readonly' } } },
+  {
+    files: ['{web,dev,e2e,bench}/**', 'client/browser/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: [
+      '{functions,dev,e2e,bench}/**',
+      '**/*.config.{js,mjs}',
+      'app/plugins/**',
+      ...TEST_FILES,
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['app/**/*.test.{js,jsx}', 'app/**/test/**'],
+    languageOptions: { globals: globals.jest },
+  },
+
+  restrictImports(['app/**'], APP_PATTERNS),
+  restrictImports(['app/src/**'], [...APP_PATTERNS, DEVICE_MODULES]),
+  restrictImports(
+    ['app/src/{screens,components}/**'],
+    [
+      ...APP_PATTERNS,
+      DEVICE_MODULES,
+      { regex: '^@fiveline/client/backend/', message: 'Screens make no requests.' },
+    ],
+  ),
+  restrictImports(
+    ['app/src/hooks/**'],
+    [...APP_PATTERNS, DEVICE_MODULES, createLayerPattern(['screens'])],
+  ),
+  restrictImports(
+    ['app/src/store/**'],
+    [...APP_PATTERNS, DEVICE_MODULES, createLayerPattern(UI_DIRECTORIES)],
+  ),
+  restrictImports(
+    ['app/src/services/**'],
+    [...APP_PATTERNS, DEVICE_MODULES, createLayerPattern([...UI_DIRECTORIES, 'store'])],
+  ),
+  restrictImports(
+    ['app/src/native/**'],
+    [...APP_PATTERNS, createLayerPattern([...UI_DIRECTORIES, 'store'])],
+  ),
+  restrictImports(['web/**'], [FIREBASE_SDK, createWorkspacePattern(['app', 'functions'])]),
+  restrictImports(['client/**'], [...CLIENT_PATTERNS, FIREBASE_SDK]),
+  restrictImports(['client/backend/**'], CLIENT_PATTERNS),
+  restrictImports(
+    ['functions/**'],
+    [FIREBASE_SDK, createWorkspacePattern(['app', 'web', 'client'])],
+  ),
+];
