@@ -57,7 +57,8 @@
  * @typedef {object} Images
  * @property {(source: 'library' | 'camera') =>
  *   Promise<{ uri: string, width: number, height: number, fileSize?: number } | null>} pickImage
- *   Resolves `null` if the user cancels. Leaves a temporary file.
+ *   Resolves `null` if the user cancels. `'camera'` requires the camera permission. Leaves a
+ *   temporary file.
  * @property {(uri: string, options: { maxEdge: number, quality: number }) =>
  *   Promise<{ bytes: Uint8Array, width: number, height: number }>} encodeJpeg Upright, without
  *   metadata, and never enlarged. Rejects if `uri` is not an image. Leaves a temporary file.
@@ -65,7 +66,8 @@
  */
 
 /**
- * @typedef {'microphone' | 'camera' | 'photos' | 'notifications'} PermissionName
+ * @typedef {'microphone' | 'camera' | 'notifications'} PermissionName The photo library needs no
+ *   permission: the system's picker runs outside the app and returns only the chosen image.
  * @typedef {'granted' | 'denied' | 'undetermined'} PermissionStatus
  * @typedef {object} Permissions
  * @property {(name: PermissionName) => Promise<PermissionStatus>} getStatus
