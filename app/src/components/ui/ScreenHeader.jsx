@@ -1,0 +1,53 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../theme/tokens';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+/**
+ * With `onBack` or `onClose` the title is small and centred; without, it is a tab's large title.
+ * `children` replaces the title.
+ */
+export default function ScreenHeader({ title, subtitle, onBack, onClose, trailing, children }) {
+  const isCompact = Boolean(onBack ?? onClose);
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+        {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
+        <View style={styles.title}>
+          {children ?? (
+            <AppText
+              role="heading"
+              variant={isCompact ? 'bodyStrong' : 'title'}
+              isCentered={isCompact}
+            >
+              {title}
+            </AppText>
+          )}
+        </View>
+        {trailing ?? (isCompact && <View style={styles.spacer} />)}
+      </View>
+      {Boolean(subtitle) && (
+        <AppText variant="caption" color="textSecondary" isCentered={isCompact}>
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  title: { flex: 1 },
+  spacer: { width: sizes.touchTarget },
+});

@@ -1,0 +1,42 @@
+import { useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { SheetContext } from '../../context/SheetContext';
+import BottomSheet from './BottomSheet';
+import Layer from './Layer';
+
+/** Provides `useSheet`, and shows the one open sheet over `children`. */
+export default function SheetHost({ children }) {
+  const [sheet, setSheet] = useState(null);
+  const onCloseRef = useRef(undefined);
+  const openCountRef = useRef(0);
+
+  const controls = useMemo(() => {
+    function replaceSheet(nextSheet, nextOnClose) {
+      const previousOnClose = onCloseRef.current;
+      onCloseRef.current = nextOnClose;
+      setSheet(nextSheet);
+      previousOnClose?.();
+    }
+
+    return {
+      openSheet(content, { onClose } = {}) {
+        Keyboard.dismiss();
+        openCountRef.current += 1;
+        replaceSheet({ content, key: openCountRef.current }, onClose);
+      },
+      closeSheet: () => replaceSheet(null),
+    };
+  }, []);
+
+  return (
+    <SheetContext value={controls}>
+      <Layer isCovered={sheet !== null}>{children}</Layer>
+      {sheet && (
+        <BottomSheet key={sheet.key} onClose={controls.closeSheet}>
+          {sheet.content}
+        </BottomSheet>
+      )}
+    </SheetContext>
+  );
+}

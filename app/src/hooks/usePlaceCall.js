@@ -1,0 +1,23 @@
+import { useDispatch } from 'react-redux';
+
+import { placeCall } from '../store/call/callThunks';
+import { useAsyncAction } from './useAsyncAction';
+import { useErrorToast } from './useErrorToast';
+import { useRecipientKey } from './useRecipientKey';
+
+/** Calls a number once its key is checked. A failure shows as a toast unless `onError` is given. */
+export function usePlaceCall({ onError } = {}) {
+  const dispatch = useDispatch();
+  const runWithRecipientKey = useRecipientKey();
+  const showErrorToast = useErrorToast();
+
+  const { runAction, ...status } = useAsyncAction(
+    (peerNumber) =>
+      runWithRecipientKey(peerNumber, (peerPublicKey) =>
+        dispatch(placeCall({ peerNumber, peerPublicKey })),
+      ),
+    { onError: onError ?? showErrorToast },
+  );
+
+  return { placeCall: runAction, ...status };
+}
