@@ -1,8 +1,8 @@
 import { signInWithCustomToken, signOut } from 'firebase/auth';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import { createCallables } from './callables.js';
 import { createCallDocuments } from './callDocuments.js';
+import { createConnection } from './createConnection.js';
 import { createMessageDocuments } from './messageDocuments.js';
 import { awaitRequest } from './requests.js';
 
@@ -12,21 +12,18 @@ import { awaitRequest } from './requests.js';
  * @param {ReturnType<import('./initializeFirebase.js').initializeFirebase>} firebase
  */
 export function createBackend({ auth, firestore, functions }) {
+  const connection = createConnection(firestore);
+
   return {
     ...createCallables(functions),
     ...createCallDocuments(firestore),
-    ...createMessageDocuments(firestore),
+    ...createMessageDocuments(firestore, connection),
+    reconnect: connection.reconnect,
 
     async signIn(customToken) {
       await awaitRequest('signIn', signInWithCustomToken(auth, customToken));
     },
 
     signOut: () => signOut(auth),
-
-    /** Reopens the listeners' connection, which goes stale in the background or on a new network. */
-    async reconnect() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
-    },
   };
 }

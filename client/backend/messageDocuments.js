@@ -17,21 +17,21 @@ import {
 import { awaitRequest, parseResponse } from './requests.js';
 import { subscribeToQuery } from './subscriptions.js';
 
-// The rules deny reading a deleted document, so a denial and an absence both mean "not found".
-async function awaitMessageRead(operation, promise) {
-  let snapshot;
-  try {
-    snapshot = await awaitRequest(operation, promise);
-  } catch (error) {
-    if (error.cause?.code !== 'permission-denied') throw error;
+export function createMessageDocuments(firestore, connection) {
+  // The rules deny reading a deleted document, so a denial and an absence both mean "not found".
+  async function readExisting(operation, read) {
+    let snapshot;
+    try {
+      snapshot = await awaitRequest(operation, connection.runRead(read));
+    } catch (error) {
+      if (error.cause?.code !== 'permission-denied') throw error;
+    }
+    if (!snapshot || snapshot.empty || snapshot.exists?.() === false) {
+      throw new FivelineError(ERROR_CODES.notFound, `${operation}: the document does not exist`);
+    }
+    return snapshot;
   }
-  if (!snapshot || snapshot.empty || snapshot.exists?.() === false) {
-    throw new FivelineError(ERROR_CODES.notFound, `${operation}: the document does not exist`);
-  }
-  return snapshot;
-}
 
-export function createMessageDocuments(firestore) {
   return {
     /** Calls `onEnvelopes` with every envelope addressed to `number`, in no particular order. */
     subscribeToEnvelopes(number, onEnvelopes, onError) {
@@ -46,7 +46,7 @@ export function createMessageDocuments(firestore) {
     /** @throws {FivelineError} `not-found` if the envelope was read, deleted or has expired. */
     async getEnvelope(id) {
       const reference = doc(firestore, COLLECTIONS.envelopes, id);
-      const snapshot = await awaitMessageRead('getEnvelope', getDocFromServer(reference));
+      const snapshot = await readExisting('getEnvelope', () => getDocFromServer(reference));
       return parseResponse('getEnvelope', EnvelopeSchema, snapshot.data());
     },
 
@@ -55,8 +55,8 @@ export function createMessageDocuments(firestore) {
       const reference = doc(firestore, COLLECTIONS.imageBlobs, imageRef);
       const chunksReference = collection(reference, COLLECTIONS.imageChunks);
       const [blobSnapshot, chunksSnapshot] = await Promise.all([
-        awaitMessageRead('getImage', getDocFromServer(reference)),
-        awaitMessageRead('getImage', getDocsFromServer(chunksReference)),
+        readExisting('getImage', () => getDocFromServer(reference)),
+        readExisting('getImage', () => getDocsFromServer(chunksReference)),
       ]);
       const { nonce } = parseResponse('getImage', ImageBlobSchema, blobSnapshot.data());
       const chunks = chunksSnapshot.docs.map(

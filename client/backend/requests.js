@@ -18,6 +18,12 @@ const CODE_BY_FIREBASE_CODE = {
   unavailable: ERROR_CODES.noConnection,
 };
 
+function getTransportErrorCode({ code, message }) {
+  // The Functions SDK reports a request that reached no server as `internal`, with HTTP status 0.
+  if (code === 'functions/internal' && message.endsWith('[0]')) return ERROR_CODES.noConnection;
+  return CODE_BY_FIREBASE_CODE[code] ?? ERROR_CODES.serverError;
+}
+
 /** Converts an error of the Firebase SDK, raised by `operation`, to a `FivelineError`. */
 export function convertFirebaseError(operation, error) {
   if (error instanceof FivelineError) return error;
@@ -25,7 +31,7 @@ export function convertFirebaseError(operation, error) {
   const details = v.safeParse(ServerErrorDetailsSchema, error.details);
   const { code, retryAfterSeconds } = details.success
     ? details.output
-    : { code: CODE_BY_FIREBASE_CODE[error.code] ?? ERROR_CODES.serverError };
+    : { code: getTransportErrorCode(error) };
   return new FivelineError(code, `${operation} failed with code ${code}`, {
     retryAfterSeconds,
     cause: error,

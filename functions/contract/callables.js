@@ -81,6 +81,10 @@ export const CALLABLES = {
     request: v.strictObject({ number: NumberSchema }),
     response: v.object({ blockId: Bytes32Schema }),
   },
+  listBlocks: {
+    request: EmptyRequestSchema,
+    response: v.object({ blockIds: v.array(Bytes32Schema) }),
+  },
   unblockNumber: {
     request: v.strictObject({ blockId: Bytes32Schema }),
     response: EmptyResponseSchema,

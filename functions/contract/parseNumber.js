@@ -2,6 +2,8 @@ import { NUMBER_LENGTH } from './limits.js';
 
 // White space, invisible formatting characters, dashes, brackets, quotes and grouping punctuation.
 const SEPARATORS = /[\s\p{Cf}\p{Pd}\p{Ps}\p{Pe}\p{Pi}\p{Pf}.,'"#/_·•−٫٬،、。]/gu;
+// The two code points that turn a digit into a keycap emoji.
+const KEYCAP_MARKS = /\ufe0f|\u20e3/g;
 const DECIMAL_DIGIT = /^\p{Nd}$/u;
 const MAX_INPUT_LENGTH = 100;
 
@@ -29,7 +31,7 @@ export function parseNumber(input) {
   const trimmedInput = input.trim();
   if (trimmedInput.length > MAX_INPUT_LENGTH) return { error: 'tooLong' };
 
-  const characters = [...trimmedInput.replace(SEPARATORS, '')];
+  const characters = [...trimmedInput.replace(SEPARATORS, '').replace(KEYCAP_MARKS, '')];
   if (!characters.every(isDecimalDigit)) return { error: 'invalidCharacter' };
   if (characters.length > NUMBER_LENGTH) return { error: 'tooLong' };
 
