@@ -1,0 +1,77 @@
+// Handles pushes and notification buttons. Either can start the app, with or without its UI.
+
+import { addListener } from '@reduxjs/toolkit';
+
+import { callRestored, selectActiveCall, selectIsRinging } from '../call/callSlice';
+import { acceptCall, endCall } from '../call/callThunks';
+import { screenRequested, selectAppState } from '../device/deviceSlice';
+import { selectHasNumber, selectIdentity } from '../identity/identitySlice';
+import { startSession } from '../identity/identityThunks';
+
+function waitForState(isExpectedState) {
+  return (dispatch, getState) =>
+    new Promise((resolve) => {
+      if (isExpectedState(getState())) {
+        resolve();
+        return;
+      }
+      const unsubscribe = dispatch(
+        addListener({
+          predicate: (action, state) => isExpectedState(state),
+          effect: () => {
+            unsubscribe();
+            resolve();
+          },
+        }),
+      );
+    });
+}
+
+/** Resolves whether the call of `roomId` is in progress on this device, fetching it if necessary. */
+function findCall(roomId) {
+  return async (dispatch, getState, { callEngine }) => {
+    if (selectActiveCall(getState())?.roomId === roomId) return true;
+
+    await dispatch(waitForState((state) => selectIdentity(state).phase !== 'loading'));
+    if (!selectHasNumber(getState())) return false;
+
+    const isSuspended = selectAppState(getState()) === 'background';
+    await dispatch(startSession({ shouldReconnect: isSuspended && !selectActiveCall(getState()) }));
+    return callEngine.checkForCall(roomId);
+  };
+}
+
+/** @param {import('../../services/adapters').PushPayload} payload */
+export function handleWake(payload) {
+  return async (dispatch, getState, { notifications }) => {
+    if (payload.type === 'message') {
+      if (selectAppState(getState()) === 'background') await notifications.showNewMessage();
+      return;
+    }
+    // Until this resolves, the system keeps a closed app running, so that it can stop ringing.
+    if (await dispatch(findCall(payload.roomId))) {
+      await dispatch(waitForState((state) => !selectIsRinging(state)));
+    }
+  };
+}
+
+/** @param {import('../../services/adapters').NotificationAction} action */
+export function handleNotificationAction({ type, roomId }) {
+  return async (dispatch, getState, { notifications }) => {
+    if (type === 'openMessages') {
+      dispatch(screenRequested('Messages'));
+    } else if (!(await dispatch(findCall(roomId)))) {
+      if (!selectActiveCall(getState())) await notifications.clearCall();
+    } else if (type === 'openCall') {
+      dispatch(callRestored());
+    } else {
+      await dispatch(type === 'accept' ? acceptCall() : endCall());
+    }
+  };
+}
+
+export function handlePushTokenChange(pushToken) {
+  return async (dispatch, getState, { pushTokens }) => {
+    if (selectHasNumber(getState())) await pushTokens.uploadToken(pushToken);
+  };
+}
