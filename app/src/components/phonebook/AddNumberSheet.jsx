@@ -1,0 +1,19 @@
+import { useDispatch } from 'react-redux';
+
+import { SAVE_FAILURE_TEXT } from '../../hooks/useSaveNumber';
+import { addPhonebookEntry } from '../../store/phonebook/phonebookThunks';
+import NumberEntrySheet from './NumberEntrySheet';
+
+export default function AddNumberSheet() {
+  const dispatch = useDispatch();
+
+  return (
+    <NumberEntrySheet
+      title="Add a number"
+      message="It's saved on this phone only."
+      submitLabel="Save"
+      failureText={SAVE_FAILURE_TEXT}
+      onSubmit={(number) => dispatch(addPhonebookEntry(number))}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { getErrorText } from '@fiveline/client/presentation/errorText.js';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useDispatch } from 'react-redux';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { deleteHiddenBlock, unblockNumber } from '../../store/blocks/blocksThunks';
+import { sizes } from '../../theme/tokens';
+import Button from '../ui/Button';
+import ListRow from '../ui/ListRow';
+import NumberAvatar from '../ui/NumberAvatar';
+import { showToast } from '../ui/showToast';
+
+const SUBTITLE_BY_PENDING_ACTION = {
+  block: 'Not blocked yet',
+  unblock: 'Not unblocked yet',
+};
+
+/** Without `number`, the row stands for a block that only the server knows, by its `blockId`. */
+export default function BlockedNumberRow({ number, blockId, pendingAction }) {
+  const dispatch = useDispatch();
+  const title = number ?? 'Hidden number';
+
+  const unblocking = useAsyncAction(
+    () => dispatch(number ? unblockNumber(number) : deleteHiddenBlock(blockId)),
+    {
+      onSuccess(isConfirmed) {
+        if (isConfirmed) showToast(`${title} unblocked`, { tone: 'success' });
+        else showToast(`${title} will be unblocked once Fiveline reconnects`, { tone: 'warning' });
+      },
+      onError(error) {
+        const text = getErrorText(error, "Couldn't unblock this number. Try again.");
+        showToast(text, { tone: 'destructive' });
+      },
+    },
+  );
+
+  return (
+    <ListRow
+      title={title}
+      titleVariant={number ? 'number' : 'bodyStrong'}
+      subtitle={unblocking.isPending ? undefined : SUBTITLE_BY_PENDING_ACTION[pendingAction]}
+      icon={EyeOff}
+      tone="neutral"
+      leading={number && <NumberAvatar number={number} size={sizes.iconTile} />}
+      trailing={
+        <Button
+          label="Unblock"
+          accessibilityLabel={`Unblock ${title}`}
+          variant="secondary"
+          isLoading={unblocking.isPending}
+          onPress={unblocking.runAction}
+        />
+      }
+    />
+  );
+}

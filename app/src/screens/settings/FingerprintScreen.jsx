@@ -1,0 +1,36 @@
+import { useSelector } from 'react-redux';
+
+import ComparisonSteps from '../../components/settings/ComparisonSteps';
+import FingerprintCard from '../../components/settings/FingerprintCard';
+import KeyOwner from '../../components/settings/KeyOwner';
+import PeerFingerprint from '../../components/settings/PeerFingerprint';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import { selectIdentity } from '../../store/identity/identitySlice';
+
+const OWN_KEY_STEPS = [
+  'Meet, or talk somewhere outside Fiveline.',
+  'They tap your number in their phonebook, then Compare keys.',
+  'Read this out. If it all matches, only you two can read or hear what you share.',
+];
+
+/** Route params: none for this device's key, `number` for another's, plus a message's `publicKey`. */
+export default function FingerprintScreen({ navigation, route }) {
+  const identity = useSelector(selectIdentity);
+  const { number, publicKey } = route.params ?? {};
+  const title = number ? 'Compare keys' : 'Key fingerprint';
+
+  return (
+    <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
+      {number ? (
+        <PeerFingerprint number={number} senderPublicKey={publicKey} />
+      ) : (
+        <>
+          <KeyOwner number={identity.number} />
+          <FingerprintCard label="Your fingerprint" publicKey={identity.publicKey} />
+          <ComparisonSteps steps={OWN_KEY_STEPS} />
+        </>
+      )}
+    </Screen>
+  );
+}
