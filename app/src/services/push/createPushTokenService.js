@@ -14,7 +14,6 @@ export function createPushTokenService({ backend, identity, pushGateway }) {
   return {
     uploadToken,
 
-    /** A failed registration resolves `null`, which must not erase a token that still works. */
     async refreshToken() {
       const pushToken = await pushGateway.register();
       if (pushToken !== null) await uploadToken(pushToken);

@@ -2,12 +2,28 @@
 
 import { getPeerName } from '@fiveline/client/presentation/numberText.js';
 
-import { selectAppState } from '../device/deviceSlice';
+import { appForegrounded, selectAppState } from '../device/deviceSlice';
 import { watchState } from '../watchState';
-import { selectActiveCall, selectCall, selectIsRinging } from './callSlice';
+import {
+  ringingMovedToNotification,
+  selectActiveCall,
+  selectCall,
+  selectIsRinging,
+  selectIsRingingInNotification,
+} from './callSlice';
 
+function selectIsRingingInBackground(state) {
+  return selectIsRinging(state) && selectAppState(state) === 'background';
+}
+
+// Ringing never moves back into the app. Android's full-screen notification activates the app for
+// a moment behind the lock screen, and clearing the notification then would start a loop.
 function selectIsRingingInApp(state) {
-  return selectIsRinging(state) && selectAppState(state) !== 'background';
+  return (
+    selectIsRinging(state) &&
+    !selectIsRingingInBackground(state) &&
+    !selectIsRingingInNotification(state)
+  );
 }
 
 function selectHasMicrophone(state) {
@@ -34,6 +50,10 @@ function updateNotification(state, notifications) {
 }
 
 export function addCallAlertListeners(startListening) {
+  watchState(startListening, selectIsRingingInBackground, (isInBackground, { dispatch }) => {
+    if (isInBackground) dispatch(ringingMovedToNotification());
+  });
+
   watchState(startListening, selectIsRingingInApp, (isRinging, { extra: { callAudio } }) =>
     isRinging ? callAudio.startRingtone() : callAudio.stopRingtone(),
   );
@@ -49,4 +69,12 @@ export function addCallAlertListeners(startListening) {
   watchState(startListening, selectNotificationKey, (key, { extra, getState }) =>
     updateNotification(getState(), extra.notifications),
   );
+
+  // On iOS, the alert of a call that rang while the app was suspended outlasts that call.
+  startListening({
+    actionCreator: appForegrounded,
+    effect: async (action, { extra: { notifications }, getState }) => {
+      if (!selectActiveCall(getState())) await notifications.clearCall();
+    },
+  });
 }

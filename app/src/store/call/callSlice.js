@@ -4,6 +4,8 @@ const initialState = {
   /** The call engine's call. An ended call stays briefly, so that its screen can say why. */
   call: null,
   isMinimized: false,
+  /** Set once the app has been in the background while this call was ringing. */
+  isRingingInNotification: false,
   audioRoute: 'earpiece',
 };
 
@@ -12,8 +14,14 @@ export const callSlice = createSlice({
   initialState,
   reducers: {
     callChanged: (state, { payload: call }) => {
-      if (call?.roomId !== state.call?.roomId) state.isMinimized = false;
+      if (call?.roomId !== state.call?.roomId) {
+        state.isMinimized = false;
+        state.isRingingInNotification = false;
+      }
       state.call = call;
+    },
+    ringingMovedToNotification: (state) => {
+      state.isRingingInNotification = true;
     },
     callMinimized: (state) => {
       state.isMinimized = true;
@@ -29,17 +37,25 @@ export const callSlice = createSlice({
     selectCall: (state) => state.call,
     selectActiveCall: ({ call }) => (call?.state === 'ended' ? null : call),
     selectIsRinging: ({ call }) => call?.direction === 'incoming' && call.state === 'ringing',
+    selectIsRingingInNotification: (state) => state.isRingingInNotification,
     selectIsCallMinimized: (state) => state.isMinimized,
     selectAudioRoute: (state) => state.audioRoute,
   },
 });
 
-export const { callChanged, callMinimized, callRestored, audioRouteChanged } = callSlice.actions;
+export const {
+  callChanged,
+  ringingMovedToNotification,
+  callMinimized,
+  callRestored,
+  audioRouteChanged,
+} = callSlice.actions;
 
 export const {
   selectCall,
   selectActiveCall,
   selectIsRinging,
+  selectIsRingingInNotification,
   selectIsCallMinimized,
   selectAudioRoute,
 } = callSlice.selectors;

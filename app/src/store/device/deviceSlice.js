@@ -5,7 +5,6 @@ export const deviceSlice = createSlice({
   initialState: {
     isOnline: true,
     appState: 'active',
-    isLocked: false,
     /** These two are `null` until the device has answered. */
     notificationPermission: null,
     biometricMethod: null,
@@ -24,7 +23,6 @@ export const deviceSlice = createSlice({
   selectors: {
     selectIsOnline: (state) => state.isOnline,
     selectAppState: (state) => state.appState,
-    selectIsLocked: (state) => state.isLocked,
     selectNotificationPermission: (state) => state.notificationPermission,
     selectBiometricMethod: (state) => state.biometricMethod,
     selectRequestedScreen: (state) => state.requestedScreen,
@@ -42,7 +40,6 @@ export const { deviceStatusChanged, screenRequested, requestedScreenShown } = de
 export const {
   selectIsOnline,
   selectAppState,
-  selectIsLocked,
   selectNotificationPermission,
   selectBiometricMethod,
   selectRequestedScreen,

@@ -2,7 +2,7 @@
 
 import { addListener } from '@reduxjs/toolkit';
 
-import { callRestored, selectActiveCall, selectIsRinging } from '../call/callSlice';
+import { callRestored, selectActiveCall } from '../call/callSlice';
 import { acceptCall, endCall } from '../call/callThunks';
 import { screenRequested, selectAppState } from '../device/deviceSlice';
 import { selectHasNumber, selectIdentity } from '../identity/identitySlice';
@@ -43,29 +43,31 @@ function findCall(roomId) {
 
 /** @param {import('../../services/adapters').PushPayload} payload */
 export function handleWake(payload) {
-  return async (dispatch, getState, { notifications }) => {
+  return async (dispatch, getState, { callEngine, notifications }) => {
     if (payload.type === 'message') {
       if (selectAppState(getState()) === 'background') await notifications.showNewMessage();
       return;
     }
-    // Until this resolves, the system keeps a closed app running, so that it can stop ringing.
-    if (await dispatch(findCall(payload.roomId))) {
-      await dispatch(waitForState((state) => !selectIsRinging(state)));
-    }
+    await dispatch(findCall(payload.roomId));
+    // Android keeps a closed app running only until this handler resolves.
+    await callEngine.waitUntilIdle();
   };
 }
 
 /** @param {import('../../services/adapters').NotificationAction} action */
 export function handleNotificationAction({ type, roomId }) {
-  return async (dispatch, getState, { notifications }) => {
+  return async (dispatch, getState, { callEngine, notifications }) => {
     if (type === 'openMessages') {
       dispatch(screenRequested('Messages'));
     } else if (!(await dispatch(findCall(roomId)))) {
       if (!selectActiveCall(getState())) await notifications.clearCall();
     } else if (type === 'openCall') {
       dispatch(callRestored());
+    } else if (type === 'accept') {
+      await dispatch(acceptCall());
     } else {
-      await dispatch(type === 'accept' ? acceptCall() : endCall());
+      dispatch(endCall());
+      await callEngine.waitUntilIdle();
     }
   };
 }
