@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { selectServerTime } from '../../store/messages/messagesSlice';
+import { spacing } from '../../theme/tokens';
+import AppText from '../ui/AppText';
+import NumberAvatar from '../ui/NumberAvatar';
+import { formatSentTime } from './formatSentTime';
+
+export default function SenderSummary({ header }) {
+  const serverTime = useSelector(selectServerTime);
+
+  return (
+    <View style={styles.row}>
+      <NumberAvatar number={header.from} size={40} />
+      <View style={styles.text}>
+        <AppText role="heading" variant="number">
+          {header.from}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {formatSentTime(header.sentAt, serverTime)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

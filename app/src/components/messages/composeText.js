@@ -1,0 +1,27 @@
+import { getErrorText } from '@fiveline/client/presentation/errorText.js';
+import { ERROR_CODES } from '@fiveline/contract/errors.js';
+import { MAX_TEXT_CODE_POINTS } from '@fiveline/contract/limits.js';
+
+/** After one of these, the server may or may not have stored the message. */
+const AMBIGUOUS_CODES = [
+  ERROR_CODES.noConnection,
+  ERROR_CODES.timeout,
+  ERROR_CODES.serverError,
+  ERROR_CODES.invalidResponse,
+];
+
+export function formatCount(count) {
+  return count.toLocaleString('en');
+}
+
+export function getLengthErrorText(characterCount) {
+  const excessCount = characterCount - MAX_TEXT_CODE_POINTS;
+  if (excessCount <= 0) return null;
+  return `Too long by ${formatCount(excessCount)} ${excessCount === 1 ? 'character' : 'characters'}`;
+}
+
+export function getSendErrorText(error) {
+  return AMBIGUOUS_CODES.includes(error.code)
+    ? "Couldn't confirm it was sent. Send again: it won't arrive twice."
+    : getErrorText(error, "Couldn't send your message. Try again.");
+}

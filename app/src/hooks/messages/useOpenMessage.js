@@ -1,0 +1,84 @@
+import { logError } from '@fiveline/client/logError.js';
+import { useEffect, useState } from 'react';
+import { useStore } from 'react-redux';
+
+import { selectCall } from '../../store/call/callSlice';
+import { selectAppState } from '../../store/device/deviceSlice';
+import { messagesRemoved } from '../../store/messages/messagesSlice';
+import { useServices } from '../useServices';
+import { useUnlockMessage } from './useUnlockMessage';
+
+// Answering a call can show Android's microphone prompt, which reports the app as in the background.
+const CALL_SETUP_STATES = ['ringing', 'connecting'];
+
+function selectHasLeftApp(state) {
+  const isCallInSetup = CALL_SETUP_STATES.includes(selectCall(state)?.state);
+  return selectAppState(state) === 'background' && !isCallInSetup;
+}
+
+// Only a transition counts: after Android's passcode screen, the state starts as `background`.
+function subscribeToAppExit(store, onExit) {
+  let hadLeftApp = selectHasLeftApp(store.getState());
+  return store.subscribe(() => {
+    const hasLeftApp = selectHasLeftApp(store.getState());
+    const isExit = hasLeftApp && !hadLeftApp;
+    hadLeftApp = hasLeftApp;
+    if (isExit) onExit();
+  });
+}
+
+const STATUS_AFTER_EXIT = { opening: 'locked', open: 'destroyed' };
+
+/**
+ * Opens the unlocked message of `header` and holds its only plaintext, until the caller unmounts or
+ * the user leaves the app. Either destroys the message once it has been `open`.
+ *
+ * @returns {{ status: 'opening' | 'open' | 'destroyed' | 'locked' | 'failed', error?: Error,
+ *   message?: import('../../services/messages/createMessageReader').OpenMessage, retryOpening(): void }}
+ */
+export function useOpenMessage(header) {
+  const { messages, screenCapture } = useServices();
+  const store = useStore();
+  const [state, setState] = useState({ status: 'opening' });
+  const [attemptCount, setAttemptCount] = useState(1);
+
+  const unlockMessage = useUnlockMessage(() => {
+    setState({ status: 'opening' });
+    setAttemptCount((count) => count + 1);
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+
+    async function openMessage() {
+      await screenCapture.preventCapture().catch((error) => logError('preventCapture', error));
+      try {
+        const message = await messages.openMessage(header, controller.signal);
+        if (!message) return;
+        store.dispatch(messagesRemoved([header.id]));
+        setState({ status: 'open', message });
+      } catch (error) {
+        logError('openMessage', error);
+        if (!controller.signal.aborted) setState({ status: 'failed', error });
+      }
+    }
+
+    const unsubscribe = subscribeToAppExit(store, () => {
+      controller.abort();
+      setState((current) =>
+        current.status in STATUS_AFTER_EXIT
+          ? { status: STATUS_AFTER_EXIT[current.status] }
+          : current,
+      );
+    });
+    openMessage();
+
+    return () => {
+      unsubscribe();
+      controller.abort();
+      screenCapture.allowCapture().catch((error) => logError('allowCapture', error));
+    };
+  }, [attemptCount, header, messages, screenCapture, store]);
+
+  return { ...state, retryOpening: () => unlockMessage(header.id) };
+}

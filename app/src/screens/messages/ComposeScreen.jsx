@@ -1,0 +1,149 @@
+import { countCodePoints } from '@fiveline/client/crypto/messages/textPayload.js';
+import { getErrorText } from '@fiveline/client/presentation/errorText.js';
+import { NUMBER_LENGTH } from '@fiveline/contract/limits.js';
+import BookMarked from 'lucide-react-native/icons/book-marked';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { getLengthErrorText, getSendErrorText } from '../../components/messages/composeText';
+import ComposeToolbar from '../../components/messages/ComposeToolbar';
+import DraftImagePreview from '../../components/messages/DraftImagePreview';
+import DraftTextInput from '../../components/messages/DraftTextInput';
+import PhonebookPicker from '../../components/phonebook/PhonebookPicker';
+import Banner from '../../components/ui/Banner';
+import ErrorText from '../../components/ui/ErrorText';
+import IconButton from '../../components/ui/IconButton';
+import NumberField from '../../components/ui/NumberField';
+import OfflineBanner from '../../components/ui/OfflineBanner';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useDiscardConfirmation } from '../../hooks/messages/useDiscardConfirmation';
+import { useDraftImage } from '../../hooks/messages/useDraftImage';
+import { isRecipientError, useRecipientPrefetch } from '../../hooks/messages/useRecipientPrefetch';
+import { useSendDraft } from '../../hooks/messages/useSendDraft';
+import { useSheet } from '../../hooks/useSheet';
+import { selectIsOnline } from '../../store/device/deviceSlice';
+
+/** The draft exists only in this screen's state. */
+export default function ComposeScreen({ navigation, route }) {
+  const initialNumber = route.params?.to ?? '';
+  const [to, setTo] = useState(initialNumber);
+  const [text, setText] = useState('');
+  const [isNumberMissing, setIsNumberMissing] = useState(false);
+  const isOnline = useSelector(selectIsOnline);
+  const { openSheet, closeSheet } = useSheet();
+  const draftImage = useDraftImage();
+  const sending = useSendDraft();
+  const prefetchError = useRecipientPrefetch(to);
+
+  const { image } = draftImage;
+  const hasContent = text.trim() !== '' || image !== null;
+  const isSending = sending.isPending || sending.isSent;
+  const characterCount = countCodePoints(text);
+  const lengthErrorText = getLengthErrorText(characterCount);
+
+  useDiscardConfirmation({ hasDraft: hasContent && !sending.isSent, isSending });
+
+  useEffect(() => {
+    if (!sending.isSent) return;
+    closeSheet();
+    navigation.goBack();
+  }, [closeSheet, navigation, sending.isSent]);
+
+  // The error promises that a retry will not arrive twice, which holds only for the same draft.
+  const { clearError: clearSendError } = sending;
+  useEffect(clearSendError, [clearSendError, to, text, image]);
+
+  function changeNumber(number) {
+    setTo(number);
+    setIsNumberMissing(false);
+  }
+
+  function openPhonebook() {
+    const selectNumber = (number) => {
+      changeNumber(number);
+      closeSheet();
+    };
+    openSheet(<PhonebookPicker onSelect={selectNumber} />);
+  }
+
+  function handleSend() {
+    draftImage.clearError();
+    if (to.length < NUMBER_LENGTH) setIsNumberMissing(true);
+    else sending.sendDraft({ to, text, image });
+  }
+
+  function getNumberErrorText() {
+    if (isNumberMissing) return `Enter all ${NUMBER_LENGTH} digits`;
+    const error = isRecipientError(sending.error) ? sending.error : prefetchError;
+    return error && getErrorText(error);
+  }
+
+  function getDraftErrorText() {
+    if (lengthErrorText) return lengthErrorText;
+    if (draftImage.error) return getErrorText(draftImage.error, "Couldn't add that image");
+    if (sending.error && !isRecipientError(sending.error)) return getSendErrorText(sending.error);
+    return null;
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="New message" onClose={navigation.goBack} />}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <ErrorText>{getDraftErrorText()}</ErrorText>
+          <ComposeToolbar
+            draftImage={draftImage}
+            characterCount={characterCount}
+            canSend={isOnline && hasContent && !lengthErrorText && !draftImage.isPending}
+            isSending={isSending}
+            onSend={handleSend}
+          />
+        </>
+      }
+    >
+      <OfflineBanner message="You can send once you're back online." />
+      <NumberField
+        label="To"
+        value={to}
+        onChangeValue={changeNumber}
+        errorText={getNumberErrorText()}
+        autoFocus={initialNumber === ''}
+        isDisabled={isSending}
+        trailing={
+          <IconButton
+            icon={BookMarked}
+            label="Choose from phonebook"
+            variant="plain"
+            isDisabled={isSending}
+            onPress={openPhonebook}
+          />
+        }
+      />
+      <DraftTextInput
+        value={text}
+        onChangeText={setText}
+        autoFocus={initialNumber !== ''}
+        isDisabled={isSending}
+      />
+      {image && (
+        <DraftImagePreview image={image} isDisabled={isSending} onRemove={draftImage.removeImage} />
+      )}
+      {draftImage.isCameraDenied && (
+        <Banner
+          icon={CameraOff}
+          tone="neutral"
+          title="Camera access is off for Fiveline"
+          actions={[{ label: 'Open Settings', onPress: draftImage.openSettings }]}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 0 },
+});
