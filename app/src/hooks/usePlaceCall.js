@@ -6,7 +6,7 @@ import { useErrorToast } from './useErrorToast';
 import { useRecipientKey } from './useRecipientKey';
 
 /** Calls a number once its key is checked. A failure shows as a toast unless `onError` is given. */
-export function usePlaceCall({ onError } = {}) {
+export function usePlaceCall({ onSuccess, onError } = {}) {
   const dispatch = useDispatch();
   const runWithRecipientKey = useRecipientKey();
   const showErrorToast = useErrorToast();
@@ -16,7 +16,7 @@ export function usePlaceCall({ onError } = {}) {
       runWithRecipientKey(peerNumber, (peerPublicKey) =>
         dispatch(placeCall({ peerNumber, peerPublicKey })),
       ),
-    { onError: onError ?? showErrorToast },
+    { onSuccess, onError: onError ?? showErrorToast },
   );
 
   return { placeCall: runAction, ...status };

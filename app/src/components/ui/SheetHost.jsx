@@ -1,12 +1,12 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SheetContext } from '../../context/SheetContext';
 import BottomSheet from './BottomSheet';
 import Layer from './Layer';
 
-/** Provides `useSheet`, and shows the one open sheet over `children`. */
-export default function SheetHost({ children }) {
+/** Provides `useSheet`, and shows the one open sheet over `children`. `isDisabled` closes it. */
+export default function SheetHost({ isDisabled = false, children }) {
   const [sheet, setSheet] = useState(null);
   const onCloseRef = useRef(undefined);
   const openCountRef = useRef(0);
@@ -29,10 +29,14 @@ export default function SheetHost({ children }) {
     };
   }, []);
 
+  useEffect(() => {
+    if (sheet && isDisabled) controls.closeSheet();
+  }, [sheet, isDisabled, controls]);
+
   return (
     <SheetContext value={controls}>
       <Layer isCovered={sheet !== null}>{children}</Layer>
-      {sheet && (
+      {sheet && !isDisabled && (
         <BottomSheet key={sheet.key} onClose={controls.closeSheet}>
           {sheet.content}
         </BottomSheet>

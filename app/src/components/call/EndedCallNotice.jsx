@@ -1,0 +1,73 @@
+import { getCallStatusText } from '@fiveline/client/presentation/callText.js';
+import { WEB_CALLER } from '@fiveline/contract/fields.js';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useBlockCaller } from '../../hooks/useBlockCaller';
+import { usePlaceCall } from '../../hooks/usePlaceCall';
+import { selectBlockEntry } from '../../store/blocks/blocksSlice';
+import { selectNumberState } from '../../store/identity/identitySlice';
+import { endedCallNoticeDismissed } from '../../store/notices/noticesSlice';
+import Banner from '../ui/Banner';
+
+/** A notice that stayed would be a call log with one entry. */
+export const NOTICE_TIMEOUT_MS = 120_000;
+
+const END_REASON_HELP = {
+  busy: "They're on another call.",
+  failed: 'Check your connection and try again.',
+  verificationFailed: "The other end's keys didn't match, so the call was stopped.",
+};
+
+function selectCanPeerCall(state, peerNumber) {
+  return peerNumber === WEB_CALLER
+    ? selectNumberState(state)?.allowsWebCallers
+    : !selectBlockEntry(state, peerNumber);
+}
+
+/** Offers what to do next. It never shows the peer's number. */
+export default function EndedCallNotice({ notice }) {
+  const { peerNumber, direction, endReason, wasConnected } = notice;
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const canPeerCall = useSelector((state) => selectCanPeerCall(state, peerNumber));
+  const dismissNotice = () => dispatch(endedCallNoticeDismissed());
+  const blocking = useBlockCaller(peerNumber, dismissNotice);
+  const call = usePlaceCall();
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => dispatch(endedCallNoticeDismissed()), NOTICE_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [notice, dispatch]);
+
+  // A push, because navigating to an open Compose screen would readdress its draft.
+  function openCompose() {
+    dismissNotice();
+    navigation.dispatch(StackActions.push('Compose', { to: peerNumber }));
+  }
+
+  const wasUnanswered = direction === 'outgoing' && !wasConnected;
+  const wasDropped = endReason === 'connectionLost' && peerNumber !== WEB_CALLER;
+  const actions = [
+    (wasUnanswered || wasDropped) && {
+      label: 'Call again',
+      isLoading: call.isPending,
+      onPress: () => call.placeCall(peerNumber),
+    },
+    wasUnanswered && { label: 'Send a message', onPress: openCompose },
+    !wasUnanswered && canPeerCall && blocking,
+  ];
+
+  return (
+    <Banner
+      icon={PhoneOff}
+      tone="neutral"
+      title={getCallStatusText({ state: 'ended', direction, endReason })}
+      message={END_REASON_HELP[endReason]}
+      actions={actions.filter(Boolean)}
+      onDismiss={dismissNotice}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useSheet } from '../../hooks/useSheet';
+import { selectCall, selectIsRinging } from '../../store/call/callSlice';
+import ActiveCallScreen from './ActiveCallScreen';
+import IncomingCallScreen from './IncomingCallScreen';
+
+/** The full-screen call. It is an overlay, not a route, so the screen below keeps its state. */
+export default function CallOverlay() {
+  const call = useSelector(selectCall);
+  const isRinging = useSelector(selectIsRinging);
+  const { closeSheet } = useSheet();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    closeSheet();
+  }, [call.roomId, closeSheet]);
+
+  const CallScreen = isRinging ? IncomingCallScreen : ActiveCallScreen;
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <CallScreen key={call.roomId} call={call} />
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Phone from 'lucide-react-native/icons/phone';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import { useDispatch, useStore } from 'react-redux';
+
+import CallErrorText from '../../components/call/CallErrorText';
+import Button from '../../components/ui/Button';
+import RoundButton from '../../components/ui/RoundButton';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useBlockCaller } from '../../hooks/useBlockCaller';
+import { selectCall } from '../../store/call/callSlice';
+import { acceptCall, endCall } from '../../store/call/callThunks';
+import CallLayout from './CallLayout';
+
+export default function IncomingCallScreen({ call }) {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const acceptance = useAsyncAction(() => dispatch(acceptCall()));
+  const blocking = useBlockCaller(call.peerNumber, () => {
+    // Another call may have replaced this one while the request was pending.
+    if (selectCall(store.getState())?.roomId === call.roomId) dispatch(endCall());
+  });
+  // Back has no counterpart on this screen, and must not reach the navigator below it.
+  useBackButton(() => {});
+
+  return (
+    <CallLayout
+      call={call}
+      controls={
+        <>
+          <RoundButton
+            icon={PhoneOff}
+            label="Decline"
+            variant="destructive"
+            onPress={() => dispatch(endCall())}
+          />
+          <RoundButton
+            icon={Phone}
+            label="Accept"
+            variant="success"
+            isLoading={acceptance.isPending}
+            onPress={acceptance.runAction}
+          />
+        </>
+      }
+    >
+      {acceptance.error && <CallErrorText error={acceptance.error} />}
+      <Button {...blocking} icon={Ban} variant="text" />
+    </CallLayout>
+  );
+}

@@ -1,0 +1,43 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import CallErrorText from '../../components/call/CallErrorText';
+import AppText from '../../components/ui/AppText';
+import ErrorText from '../../components/ui/ErrorText';
+import { selectIsOnline } from '../../store/device/deviceSlice';
+import { colors, sizes, spacing } from '../../theme/tokens';
+
+function StatusText({ error }) {
+  const isOnline = useSelector(selectIsOnline);
+
+  if (error?.text) return <ErrorText isCentered>{error.text}</ErrorText>;
+  if (isOnline) return error && <CallErrorText error={error} />;
+  return (
+    <View style={styles.offline}>
+      <WifiOff size={sizes.iconSmall} color={colors.warning} />
+      <AppText variant="captionStrong" color="warning">
+        No connection
+      </AppText>
+    </View>
+  );
+}
+
+/** The line under the digits. It keeps its height while empty, so that the keys do not move. */
+export default function DialStatus({ error }) {
+  return (
+    <View style={styles.status}>
+      <StatusText error={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { minHeight: 36, justifyContent: 'center' },
+  offline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});
