@@ -6,6 +6,7 @@ import { selectCall } from '../../store/call/callSlice';
 import { selectAppState } from '../../store/device/deviceSlice';
 import { messagesRemoved } from '../../store/messages/messagesSlice';
 import { useServices } from '../useServices';
+import { useCaptureBlock } from './useCaptureBlock';
 import { useUnlockMessage } from './useUnlockMessage';
 
 // Answering a call can show Android's microphone prompt, which reports the app as in the background.
@@ -37,7 +38,8 @@ const STATUS_AFTER_EXIT = { opening: 'locked', open: 'destroyed' };
  *   message?: import('../../services/messages/createMessageReader').OpenMessage, retryOpening(): void }}
  */
 export function useOpenMessage(header) {
-  const { messages, screenCapture } = useServices();
+  const { messages } = useServices();
+  const waitForCaptureBlock = useCaptureBlock();
   const store = useStore();
   const [state, setState] = useState({ status: 'opening' });
   const [attemptCount, setAttemptCount] = useState(1);
@@ -51,7 +53,7 @@ export function useOpenMessage(header) {
     const controller = new AbortController();
 
     async function openMessage() {
-      await screenCapture.preventCapture().catch((error) => logError('preventCapture', error));
+      await waitForCaptureBlock();
       try {
         const message = await messages.openMessage(header, controller.signal);
         if (!message) return;
@@ -76,9 +78,8 @@ export function useOpenMessage(header) {
     return () => {
       unsubscribe();
       controller.abort();
-      screenCapture.allowCapture().catch((error) => logError('allowCapture', error));
     };
-  }, [attemptCount, header, messages, screenCapture, store]);
+  }, [attemptCount, waitForCaptureBlock, header, messages, store]);
 
   return { ...state, retryOpening: () => unlockMessage(header.id) };
 }

@@ -19,6 +19,7 @@ import NumberField from '../../components/ui/NumberField';
 import OfflineBanner from '../../components/ui/OfflineBanner';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useCaptureBlock } from '../../hooks/messages/useCaptureBlock';
 import { useDiscardConfirmation } from '../../hooks/messages/useDiscardConfirmation';
 import { useDraftImage } from '../../hooks/messages/useDraftImage';
 import { isRecipientError, useRecipientPrefetch } from '../../hooks/messages/useRecipientPrefetch';
@@ -44,6 +45,7 @@ export default function ComposeScreen({ navigation, route }) {
   const characterCount = countCodePoints(text);
   const lengthErrorText = getLengthErrorText(characterCount);
 
+  useCaptureBlock();
   useDiscardConfirmation({ hasDraft: hasContent && !sending.isSent, isSending });
 
   useEffect(() => {
@@ -59,14 +61,6 @@ export default function ComposeScreen({ navigation, route }) {
   function changeNumber(number) {
     setTo(number);
     setIsNumberMissing(false);
-  }
-
-  function openPhonebook() {
-    const selectNumber = (number) => {
-      changeNumber(number);
-      closeSheet();
-    };
-    openSheet(<PhonebookPicker onSelect={selectNumber} />);
   }
 
   function handleSend() {
@@ -119,7 +113,7 @@ export default function ComposeScreen({ navigation, route }) {
             label="Choose from phonebook"
             variant="plain"
             isDisabled={isSending}
-            onPress={openPhonebook}
+            onPress={() => openSheet(<PhonebookPicker onSelect={changeNumber} />)}
           />
         }
       />
