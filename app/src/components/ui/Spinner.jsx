@@ -1,16 +1,12 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { colors, sizes } from '../../theme/tokens';
 
 /** Without `label` it is decorative, and screen readers skip it. */
 export default function Spinner({ size = sizes.icon, color = 'accent', label }) {
   return (
-    <ActivityIndicator
-      size={size}
-      color={colors[color]}
-      accessible={Boolean(label)}
-      aria-hidden={!label}
-      aria-label={label}
-    />
+    <View accessible={Boolean(label)} role="progressbar" aria-hidden={!label} aria-label={label}>
+      <ActivityIndicator size={size} color={colors[color]} />
+    </View>
   );
 }
