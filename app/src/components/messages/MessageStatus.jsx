@@ -14,7 +14,7 @@ export function ExpiredMessage({ onBack }) {
   return (
     <EmptyState
       title="This message is gone"
-      message={`Unread messages disappear after ${MESSAGE_LIFETIME_DAYS} days.`}
+      message={`Unread messages disappear after ${MESSAGE_LIFETIME_DAYS} days, or when the sender gives up their number.`}
       action={{ label: 'Back to messages', variant: 'secondary', onPress: onBack }}
     />
   );

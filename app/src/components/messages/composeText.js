@@ -10,6 +10,11 @@ const AMBIGUOUS_CODES = [
   ERROR_CODES.invalidResponse,
 ];
 
+/** Whether `error` is about the recipient's number, and so belongs beside its field. */
+export function isRecipientError(error) {
+  return [ERROR_CODES.ownNumber, ERROR_CODES.numberNotInUse].includes(error?.code);
+}
+
 export function formatCount(count) {
   return count.toLocaleString('en');
 }

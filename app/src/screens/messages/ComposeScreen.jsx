@@ -1,13 +1,18 @@
 import { countCodePoints } from '@fiveline/client/crypto/messages/textPayload.js';
 import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import { NUMBER_LENGTH } from '@fiveline/contract/limits.js';
+import { useIsFocused } from '@react-navigation/native';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { getLengthErrorText, getSendErrorText } from '../../components/messages/composeText';
+import {
+  getLengthErrorText,
+  getSendErrorText,
+  isRecipientError,
+} from '../../components/messages/composeText';
 import ComposeToolbar from '../../components/messages/ComposeToolbar';
 import DraftImagePreview from '../../components/messages/DraftImagePreview';
 import DraftTextInput from '../../components/messages/DraftTextInput';
@@ -22,8 +27,8 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useCaptureBlock } from '../../hooks/messages/useCaptureBlock';
 import { useDiscardConfirmation } from '../../hooks/messages/useDiscardConfirmation';
 import { useDraftImage } from '../../hooks/messages/useDraftImage';
-import { isRecipientError, useRecipientPrefetch } from '../../hooks/messages/useRecipientPrefetch';
 import { useSendDraft } from '../../hooks/messages/useSendDraft';
+import { usePrefetchKey } from '../../hooks/usePrefetchKey';
 import { useSheet } from '../../hooks/useSheet';
 import { selectIsOnline } from '../../store/device/deviceSlice';
 
@@ -37,7 +42,7 @@ export default function ComposeScreen({ navigation, route }) {
   const { openSheet, closeSheet } = useSheet();
   const draftImage = useDraftImage();
   const sending = useSendDraft();
-  const prefetchError = useRecipientPrefetch(to);
+  const isFocused = useIsFocused();
 
   const { image } = draftImage;
   const hasContent = text.trim() !== '' || image !== null;
@@ -45,14 +50,15 @@ export default function ComposeScreen({ navigation, route }) {
   const characterCount = countCodePoints(text);
   const lengthErrorText = getLengthErrorText(characterCount);
 
+  usePrefetchKey(to);
   useCaptureBlock();
   useDiscardConfirmation({ hasDraft: hasContent && !sending.isSent, isSending });
 
   useEffect(() => {
-    if (!sending.isSent) return;
+    if (!sending.isSent || !isFocused) return;
     closeSheet();
     navigation.goBack();
-  }, [closeSheet, navigation, sending.isSent]);
+  }, [closeSheet, isFocused, navigation, sending.isSent]);
 
   // The error promises that a retry will not arrive twice, which holds only for the same draft.
   const { clearError: clearSendError } = sending;
@@ -71,8 +77,7 @@ export default function ComposeScreen({ navigation, route }) {
 
   function getNumberErrorText() {
     if (isNumberMissing) return `Enter all ${NUMBER_LENGTH} digits`;
-    const error = isRecipientError(sending.error) ? sending.error : prefetchError;
-    return error && getErrorText(error);
+    return isRecipientError(sending.error) ? getErrorText(sending.error) : null;
   }
 
   function getDraftErrorText() {
