@@ -28,7 +28,7 @@ export function createFakeCallAudio() {
     startRingtone: () => updateState({ isRingtonePlaying: true }),
     stopRingtone: () => updateState({ isRingtonePlaying: false }),
     startSession() {
-      updateState({ isSessionActive: true });
+      updateState({ isSessionActive: true, isRingtonePlaying: false, isSpeakerOn: false });
       reportRoute();
     },
     stopSession: () =>

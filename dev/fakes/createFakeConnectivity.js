@@ -6,6 +6,7 @@ export function createFakeConnectivity() {
   let network = { isOnline: true, type: 'wifi' };
 
   function setNetworkType(type) {
+    if (type === network.type) return;
     network = { isOnline: type !== 'none', type };
     listeners.emit(network);
   }

@@ -21,9 +21,12 @@ function selectRows(connection, sql, parameters) {
 function openConnection(connection, saveDatabase, { readFailure, writeFailure }) {
   let isInTransaction = false;
 
-  // `export` reopens the connection, which would roll an open transaction back.
+  // `export` reopens the connection, which rolls a transaction back and resets `secure_delete`.
   function saveIfCommitted() {
-    if (!isInTransaction) saveDatabase(connection.export());
+    if (isInTransaction) return;
+    const [{ secure_delete: secureDelete }] = selectRows(connection, 'PRAGMA secure_delete', []);
+    saveDatabase(connection.export());
+    connection.exec(`PRAGMA secure_delete = ${secureDelete}`);
   }
 
   async function getAllAsync(sql, ...parameters) {

@@ -18,7 +18,7 @@ export function createFakeNotifications(getPermission, launchAction) {
     clearMessages: async () => updateShade({ hasNewMessage: false }),
     onAction(handler) {
       if (launchAction) Promise.resolve(launchAction).then(handler);
-      return actionListeners.subscribe(handler);
+      actionListeners.subscribe(handler);
     },
   };
 

@@ -16,8 +16,12 @@ export function createFakePushGateway(platform, initialPushToken) {
           registrationFailure.throwIfArmed();
           return pushToken;
         },
-        onTokenChange: tokenListeners.subscribe,
-        onWake: wakeListeners.subscribe,
+        onTokenChange(handler) {
+          tokenListeners.subscribe(handler);
+        },
+        onWake(handler) {
+          wakeListeners.subscribe(handler);
+        },
       },
     },
     controls: {

@@ -1,9 +1,9 @@
 /** The clipboard, the share sheet, haptics and screen-capture blocking: each only records. */
 export function createFakeSystemServices() {
   const sharedTexts = [];
+  const captureBlockKeys = new Set();
   let clipboardText = '';
   let impactCount = 0;
-  let isCaptureBlocked = false;
 
   function setClipboardText(text) {
     clipboardText = text;
@@ -26,11 +26,11 @@ export function createFakeSystemServices() {
         },
       },
       screenCapture: {
-        async preventCapture() {
-          isCaptureBlocked = true;
+        async preventCapture(key) {
+          captureBlockKeys.add(key);
         },
-        async allowCapture() {
-          isCaptureBlocked = false;
+        async allowCapture(key) {
+          captureBlockKeys.delete(key);
         },
       },
     },
@@ -39,7 +39,7 @@ export function createFakeSystemServices() {
       getClipboardText: () => clipboardText,
       getSharedTexts: () => [...sharedTexts],
       getImpactCount: () => impactCount,
-      isCaptureBlocked: () => isCaptureBlocked,
+      isCaptureBlocked: () => captureBlockKeys.size > 0,
     },
   };
 }

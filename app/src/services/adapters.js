@@ -1,5 +1,6 @@
 // The device capabilities that an entry point hands to `createServices`. `src/native/` implements
-// them for phones. Each `subscribe…` and `on…` method returns a function that unsubscribes.
+// them for phones. Each `subscribe…` method returns a function that unsubscribes. Each `on…` method
+// takes one handler for the life of the process, and must be called while the entry point runs.
 
 /**
  * @typedef {object} Adapters
@@ -9,7 +10,7 @@
  * @property {WebRtc} webRtc
  * @property {KeyValueStorage} secureStorage Survives a reinstall on iOS.
  * @property {KeyValueStorage} storage
- * @property {() => Promise<Database>} openDatabase
+ * @property {() => Promise<Database>} openDatabase Opens a new connection to the app's database.
  * @property {Biometrics} biometrics
  * @property {Images} images
  * @property {Permissions} permissions
@@ -18,10 +19,9 @@
  * @property {{ playImpact(): void }} haptics
  * @property {Connectivity} connectivity
  * @property {AppLifecycle} appLifecycle
- * @property {{ preventCapture(): Promise<void>, allowCapture(): Promise<void> }} screenCapture
+ * @property {ScreenCapture} screenCapture
  * @property {CallAudio} callAudio
  * @property {Notifications} notifications
- * @property {LockScreen} lockScreen
  * @property {PushGateway} pushGateway
  */
 
@@ -32,6 +32,7 @@
  *   with `microphone-denied` or `microphone-unavailable`.
  * @property {(stream: MediaStream) => void} closeMicrophone
  * @property {(track: MediaStreamTrack | null) => void} setRemoteTrack Plays `track`; `null` stops.
+ *   A phone plays every remote audio track by itself, until its connection closes.
  */
 
 /**
@@ -78,7 +79,7 @@
 /**
  * @typedef {object} Connectivity
  * @property {(listener: (network: { isOnline: boolean, type: string }) => void) => () => void}
- *   subscribe Reports the current network soon after the call, then each change.
+ *   subscribe Reports the current network during or soon after the call, then each change.
  */
 
 /**
@@ -112,13 +113,14 @@
  * @property {() => Promise<void>} clearCall
  * @property {() => Promise<void>} showNewMessage
  * @property {() => Promise<void>} clearMessages
- * @property {(handler: (action: NotificationAction) => Promise<void>) => () => void} onAction Also
- *   reports the action that launched the app.
+ * @property {(handler: (action: NotificationAction) => Promise<void>) => void} onAction Also
+ *   reports the action that launched the app. On iOS the types are `openCall` and `openMessages`.
  */
 
 /**
- * @typedef {object} LockScreen
- * @property {() => Promise<boolean>} isLocked Whether the app is showing over the lock screen.
+ * @typedef {object} ScreenCapture Capture is blocked while any `key` is held.
+ * @property {(key: string) => Promise<void>} preventCapture Rejects if the app has no window.
+ * @property {(key: string) => Promise<void>} allowCapture
  */
 
 /**
@@ -126,9 +128,10 @@
  * @typedef {object} PushGateway
  * @property {'ios' | 'android'} platform
  * @property {() => Promise<string | null>} register Resolves the operating system's push token.
- * @property {(handler: (token: string) => void) => () => void} onTokenChange
- * @property {(handler: (payload: PushPayload) => Promise<void>) => () => void} onWake The process
- *   stays alive until the promise of `handler` resolves, as far as the platform allows.
+ *   Offline it rejects or stays pending.
+ * @property {(handler: (token: string) => void) => void} onTokenChange
+ * @property {(handler: (payload: PushPayload) => Promise<void>) => void} onWake Android keeps a
+ *   closed app running until the promise of `handler` resolves. iOS calls it only in the foreground.
  */
 
 export {};
