@@ -1,0 +1,33 @@
+// The preview's entry point. `/?device=NAME` runs one phone, and `/` frames two of them.
+
+import { createApp } from '@fiveline/app/src/createApp';
+import { createRoot } from 'react-dom/client';
+
+import { getPortsOfPage } from '../settings.js';
+import { createDevice } from './device/createDevice.js';
+import Phone from './system/Phone.jsx';
+import { applyPageStyle } from './applyPageStyle.js';
+import Workbench from './workbench/Workbench.jsx';
+
+const { device: deviceName, ...launchOptions } = Object.fromEntries(
+  new URLSearchParams(location.search),
+);
+const ports = getPortsOfPage('preview');
+const root = createRoot(document.getElementById('root'));
+
+async function launchPhone() {
+  const { adapters, controls, system } = await createDevice({
+    deviceName,
+    ports,
+    ...launchOptions,
+  });
+  const { services, store } = createApp(adapters);
+  // The workbench and the end-to-end tests drive the phone through this object.
+  window.fiveline = { controls, system, services, store };
+  window.frameElement?.dispatchEvent(new Event('launch'));
+  root.render(<Phone controls={controls} system={system} services={services} store={store} />);
+}
+
+applyPageStyle();
+if (deviceName) launchPhone();
+else root.render(<Workbench websiteUrl={`http://localhost:${ports.website}/`} />);

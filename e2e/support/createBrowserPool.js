@@ -1,0 +1,62 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { chromium } from 'playwright-core';
+import which from 'which';
+
+import { createToneWav } from './createToneWav.js';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_ARGS = [
+  '--allow-loopback-in-peer-connection',
+  '--autoplay-policy=no-user-gesture-required',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-gpu',
+  '--disable-sync',
+  '--use-fake-device-for-media-stream',
+];
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+/** Launches a Chromium whose microphone plays `toneHz`, or short beeps if that is undefined. */
+export async function launchChromium({ toneHz, args = [] } = {}) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'fiveline-tone-'));
+  const wavPath = path.join(directory, 'tone.wav');
+  if (toneHz) await writeFile(wavPath, createToneWav(toneHz));
+  const toneArgs = toneHz ? [`--use-file-for-fake-audio-capture=${wavPath}`] : [];
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: [...CHROMIUM_ARGS, ...toneArgs, ...args],
+  });
+  return {
+    browser,
+    async close() {
+      await browser.close();
+      await rm(directory, { recursive: true });
+    },
+  };
+}
+
+/** A Chromium has one fake microphone, so the pool holds one Chromium per tone. */
+export function createBrowserPool() {
+  const launchByTone = new Map();
+  return {
+    async getBrowser(toneHz) {
+      if (!launchByTone.has(toneHz)) launchByTone.set(toneHz, launchChromium({ toneHz }));
+      return (await launchByTone.get(toneHz)).browser;
+    },
+    async close() {
+      await Promise.all([...launchByTone.values()].map(async (launch) => (await launch).close()));
+    },
+  };
+}

@@ -1,0 +1,40 @@
+// Vitest's `test`, with the fixtures `openPhone` and `openWebsite`.
+
+import { test as baseTest } from 'vitest';
+
+import { createBrowserPool } from './createBrowserPool.js';
+import { createSession } from './createSession.js';
+
+export { describe, expect } from 'vitest';
+
+async function printClients(clients) {
+  for (const [index, { page, number = 'website', consoleLines }] of clients.entries()) {
+    const text = page.isClosed() ? '(closed)' : await page.locator('body').innerText();
+    console.log(`Client ${index} (${number}) shows:`, JSON.stringify(text), consoleLines);
+  }
+}
+
+export const test = baseTest.extend({
+  browserPool: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest reads dependencies from this pattern.
+    async ({}, provideFixture) => {
+      const browserPool = createBrowserPool();
+      await provideFixture(browserPool);
+      await browserPool.close();
+    },
+    { scope: 'file' },
+  ],
+
+  session: async ({ browserPool, task }, provideFixture) => {
+    const session = createSession(browserPool);
+    await provideFixture(session);
+    try {
+      if (task.result.state === 'fail') await printClients(session.clients);
+    } finally {
+      await session.close();
+    }
+  },
+
+  openPhone: ({ session }, provideFixture) => provideFixture(session.openPhone),
+  openWebsite: ({ session }, provideFixture) => provideFixture(session.openWebsite),
+});
