@@ -20,6 +20,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
+// The app has no shutdown, because a phone ends its process. Its timers must not outlive a test file.
+const timerIds = [];
+const { setTimeout: setNodeTimeout } = globalThis;
+globalThis.setTimeout = (...parameters) => {
+  timerIds.push(setNodeTimeout(...parameters));
+  return timerIds.at(-1);
+};
+afterAll(() => timerIds.forEach(clearTimeout));
+
 // Tests provoke failures that the app logs. A logged programming error still fails the test.
 afterEach(() => {
   const loggedErrors = logError.mock.calls.map(([, error]) => error);

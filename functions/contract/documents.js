@@ -73,7 +73,7 @@ export const RoomSchema = v.variant('state', [
 /** `calls/{roomId}/participants/{caller|callee}`, the only document that a client writes. */
 export const ParticipantSchema = v.object({
   ephemeralKey: Bytes32Schema,
-  /** Encrypted descriptions and candidates. The index of each is its sequence number. */
+  /** The latest encrypted signals, oldest first. Each begins with its sequence number. */
   signals: v.pipe(v.array(v.string()), v.maxLength(MAX_SIGNAL_COUNT)),
   acceptedAt: v.optional(TimestampSchema),
 });

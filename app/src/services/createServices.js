@@ -13,7 +13,7 @@ export function createServices(adapters) {
   const { backend, sodium, webRtc } = adapters;
   const identity = createIdentityService(adapters);
   const dependencies = { ...adapters, identity };
-  const joinedRooms = createJoinedRooms(dependencies);
+  const joinedRooms = createJoinedRooms(adapters);
 
   return {
     ...dependencies,

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { createTaskQueue } from './createTaskQueue';
+
 /**
  * One versioned JSON value in a key-value storage. Operations run in the order they were called.
  *
@@ -11,12 +13,7 @@ import * as v from 'valibot';
  */
 export function createStoredRecord({ storage, key, version, schema }) {
   const storedSchema = v.object({ version: v.literal(version), value: schema });
-  let lastOperation = Promise.resolve();
-
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function readValue() {
     const json = await storage.getItem(key);
@@ -33,12 +30,12 @@ export function createStoredRecord({ storage, key, version, schema }) {
 
   return {
     /** Resolves `null` only if nothing is stored. An unreadable value rejects. */
-    readValue: () => enqueueOperation(readValue),
+    readValue: () => enqueueTask(readValue),
     /** `null` removes the record. */
-    writeValue: (value) => enqueueOperation(() => writeValue(value)),
+    writeValue: (value) => enqueueTask(() => writeValue(value)),
     /** Stores and resolves the result of `getNextValue(storedValue)`. */
     updateValue: (getNextValue) =>
-      enqueueOperation(async () => {
+      enqueueTask(async () => {
         const value = getNextValue(await readValue());
         await writeValue(value);
         return value;

@@ -8,7 +8,7 @@ import { createStoredRecord } from '../createStoredRecord';
  * The ids of the rooms that this device has joined and that the server has not yet ended. They are
  * on disk so that a room is ended even if the app was killed or offline. An id names nobody.
  */
-export function createJoinedRooms({ backend, identity, storage }) {
+export function createJoinedRooms({ storage }) {
   const record = createStoredRecord({
     storage,
     key: 'joinedRoomIds',
@@ -26,23 +26,14 @@ export function createJoinedRooms({ backend, identity, storage }) {
       .catch((error) => logError('updateJoinedRoomIds', error));
   }
 
-  const addRoom = (roomId) => updateRoomIds((roomIds) => [...roomIds, roomId]);
-  const removeRoom = (roomId) => updateRoomIds((roomIds) => roomIds.filter((id) => id !== roomId));
-
-  async function endRoom(roomId) {
-    await identity.runSignedIn(() => backend.endCall({ roomId, endReason: 'failed' }));
-    await removeRoom(roomId);
-  }
-
   return {
-    addRoom,
-    removeRoom,
+    addRoom: (roomId) => updateRoomIds((roomIds) => [...roomIds, roomId]),
+    removeRoom: (roomId) => updateRoomIds((roomIds) => roomIds.filter((id) => id !== roomId)),
     clearRooms: () => updateRoomIds(() => []),
 
-    /** @param {(roomId: string) => boolean} isRoomInUse */
-    async endAbandonedRooms(isRoomInUse) {
-      const roomIds = (await record.readValue()) ?? [];
-      await Promise.all(roomIds.filter((roomId) => !isRoomInUse(roomId)).map(endRoom));
+    async loadRoomIds() {
+      const roomIds = await record.readValue().catch((error) => logError('loadRoomIds', error));
+      return roomIds ?? [];
     },
   };
 }

@@ -1,7 +1,6 @@
 // Keeps the call engine in step with the identity, the session and the network.
 
 import { logError } from '@fiveline/client/logError.js';
-import { isAnyOf } from '@reduxjs/toolkit';
 
 import { networkSwitched } from '../device/deviceSlice';
 import {
@@ -11,17 +10,25 @@ import {
   sessionStarted,
 } from '../identity/identitySlice';
 import { callEnded } from '../notices/noticesSlice';
-import { callChanged, selectActiveCall, selectCall, selectIsRinging } from './callSlice';
+import { callChanged, selectCall, selectIsRinging } from './callSlice';
 
 const ENDED_CALL_DISPLAY_MS = 1_200;
 
-async function listenForCalls(action, { dispatch, extra: { callEngine }, take }) {
+async function listenForCalls(action, listenerApi) {
+  const { cancelActiveListeners, dispatch, extra, pause, take } = listenerApi;
+  const { callEngine, joinedRooms } = extra;
+  cancelActiveListeners();
+
+  // This comes first, so that a room whose keys were lost with an earlier process does not ring.
+  const roomIds = await pause(joinedRooms.loadRoomIds());
+  roomIds.forEach((roomId) => callEngine.closeLeftoverRoom(roomId));
+
   const stopListening = callEngine.listenForCalls((error) => {
     logError('listenForCalls', error);
     dispatch(sessionInterrupted());
   });
   try {
-    await take(isAnyOf(sessionStarted, identityEnded));
+    await take(identityEnded.match);
   } finally {
     stopListening();
   }
@@ -51,19 +58,12 @@ export function addCallListeners(startListening) {
   startListening({
     actionCreator: identityEnded,
     effect: async (action, { extra: { callEngine, joinedRooms } }) => {
-      callEngine.endCall();
       callEngine.setIdentity(null);
       await joinedRooms.clearRooms();
     },
   });
 
   startListening({ actionCreator: sessionStarted, effect: listenForCalls });
-
-  startListening({
-    actionCreator: sessionStarted,
-    effect: (action, { extra: { joinedRooms }, getState }) =>
-      joinedRooms.endAbandonedRooms((roomId) => selectActiveCall(getState())?.roomId === roomId),
-  });
 
   startListening({
     actionCreator: networkSwitched,
