@@ -1,5 +1,8 @@
 // The preview's entry point. `/?device=NAME` runs one phone, and `/` frames two of them.
 
+// Installs Fast Refresh and `import.meta`, which libsodium reads as it loads.
+import 'expo';
+
 import { createApp } from '@fiveline/app/src/createApp';
 import { createRoot } from 'react-dom/client';
 

@@ -5,8 +5,9 @@ import path from 'node:path';
 import { chromium } from 'playwright-core';
 import which from 'which';
 
-import { createToneWav } from './createToneWav.js';
+import { encodeWav } from '../../dev/assets/audioEncoding.js';
 
+const SAMPLE_RATE = 48_000;
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const CHROMIUM_ARGS = [
   '--allow-loopback-in-peer-connection',
@@ -17,6 +18,12 @@ const CHROMIUM_ARGS = [
   '--disable-sync',
   '--use-fake-device-for-media-stream',
 ];
+
+/** One second holds a whole number of cycles, so the file loops without a click. */
+function createToneWav(toneHz) {
+  const getSample = (_, index) => 0.5 * Math.sin((2 * Math.PI * toneHz * index) / SAMPLE_RATE);
+  return encodeWav(Float32Array.from({ length: SAMPLE_RATE }, getSample), SAMPLE_RATE);
+}
 
 function findChromium() {
   const executablePath =
