@@ -21,7 +21,7 @@ export function createFakeSdp({ id = 0, generation = 0, hasAudio = false } = {})
     `o=- ${id} 2 IN IP4 ${FAKE_HOST_ADDRESS}`,
     'm=application 9 UDP/DTLS/SCTP webrtc-datachannel',
     `c=IN IP4 ${FAKE_HOST_ADDRESS}`,
-    `a=ice-ufrag:${id}x${generation}`,
+    `a=ice-ufrag:${id}g${generation}`,
     'a=mid:0',
     '',
   ];
@@ -66,7 +66,7 @@ export function createFakePeerConnection(options) {
   }
 
   function gatherCandidates() {
-    const suffix = `generation 0 ufrag ${id}x${generation} network-cost 10`;
+    const suffix = `generation 0 ufrag ${id}g${generation} network-cost 10`;
     const candidates = [
       `candidate:1 1 udp 2 ${FAKE_HOST_ADDRESS} 5000 typ host ${suffix}`,
       `candidate:2 1 udp 1 198.51.100.1 5000 typ relay raddr ${FAKE_HOST_ADDRESS} rport 7 ${suffix}`,
