@@ -3,8 +3,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 
 import { synthesizeRingback } from '@fiveline/client/presentation/ringbackTone.js';
-import { chromium } from 'playwright-core';
 
+import { launchChromium } from '../../e2e/support/createBrowserPool.js';
 import { encodeMp3, encodeWav } from './audioEncoding.js';
 import { FAVICON_SVG, PNG_IMAGES } from './images.js';
 import { synthesizeRingtone } from './ringtone.js';
@@ -25,10 +25,7 @@ async function writeAsset(path, content) {
 
 async function writeImages() {
   await writeAsset('web/public/favicon.svg', FAVICON_SVG);
-  const browser = await chromium.launch({
-    executablePath: '/usr/bin/chromium',
-    args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
-  });
+  const { browser, close } = await launchChromium();
   try {
     const page = await browser.newPage();
     for (const { path, sizePx, svg } of PNG_IMAGES) {
@@ -37,7 +34,7 @@ async function writeImages() {
       await writeAsset(path, await page.screenshot({ omitBackground: true }));
     }
   } finally {
-    await browser.close();
+    await close();
   }
 }
 
