@@ -6,7 +6,7 @@ const TOPICS = [
   {
     icon: Siren,
     title: 'No emergency calls',
-    text: 'Fiveline reaches only Fiveline numbers. In an emergency, use a phone line.',
+    text: 'This page reaches only Fiveline numbers. In an emergency, call the emergency services from a phone.',
   },
   {
     icon: ShieldCheck,
@@ -16,7 +16,7 @@ const TOPICS = [
   {
     icon: Server,
     title: 'What the servers see',
-    text: "The number you're calling, when, and your IP address. That includes Google, which hosts them. They can't hear the call.",
+    text: "Fiveline's servers and Google, which hosts them, see your IP address, the number you call and when. They can't hear the call.",
   },
   {
     icon: Globe,

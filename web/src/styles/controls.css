@@ -69,7 +69,6 @@
   -webkit-tap-highlight-color: transparent;
   transition:
     filter var(--duration),
-    opacity var(--duration),
     scale var(--duration);
 }
 
@@ -93,7 +92,8 @@
 }
 
 .button[aria-disabled='true']:not([data-is-pending='true']) {
-  background: color-mix(in srgb, var(--color-accent) 45%, transparent);
+  background: color-mix(in srgb, var(--color-accent) 12%, transparent);
+  color: var(--color-accent);
 }
 
 .button:not([aria-disabled='true']):active {

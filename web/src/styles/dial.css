@@ -9,6 +9,11 @@
   text-align: center;
 }
 
+.dial-form > .caption,
+.field-error {
+  text-wrap: balance;
+}
+
 .dial-form .button[data-variant='quiet'] {
   margin-block: -12px;
 }
@@ -29,7 +34,8 @@
   position: relative;
   max-width: 340px;
   margin: 12px auto 0;
-  padding: 4px 10px 8px;
+  padding: 6px 10px 4px;
+  container-type: inline-size;
   border-radius: var(--radius-medium);
 }
 
@@ -44,13 +50,15 @@
   outline: 0;
   background: none;
   color: transparent;
-  font: inherit;
-  font-size: 1.75rem;
-  font-weight: 600;
+  font: 600 1.75rem monospace;
   caret-color: transparent;
-  /* A click anywhere in the field then puts the caret after the last digit. */
-  text-indent: -100vw;
+  /* Each invisible digit is as wide as its cell, so a click puts the caret in the right place. */
+  letter-spacing: calc(19cqw - 1ch);
   forced-color-adjust: none;
+}
+
+.number-entry[data-is-text-visible='false'] input::selection {
+  background: transparent;
 }
 
 .number-cells {
@@ -82,16 +90,16 @@ input:focus + .number-cells [data-is-selected='true'] {
 
 /* With every cell filled, no cell shows the caret. */
 .number-entry:has(input:focus:not(:read-only)):not(:has([data-has-caret='true'])) {
-  outline: 1px solid color-mix(in srgb, var(--color-accent) 70%, transparent);
+  outline: 1px solid color-mix(in srgb, var(--color-text-secondary) 60%, transparent);
 }
 
 .number-entry[data-is-text-visible='true'] input {
   border: 1px solid var(--color-destructive-text);
   color: var(--color-text);
+  font-family: inherit;
   caret-color: var(--color-accent);
   letter-spacing: 0.06em;
   text-align: center;
-  text-indent: 0;
 }
 
 .number-entry[data-is-text-visible='true'] .number-cells {
@@ -141,5 +149,10 @@ input:focus + .number-cells [data-is-selected='true'] {
 
   .number-entry {
     margin-top: 4px;
+  }
+
+  .notice {
+    gap: 10px;
+    padding: 10px 12px;
   }
 }

@@ -98,6 +98,7 @@ body {
 .privacy p {
   color: var(--color-text-secondary);
   font-size: 0.9375rem;
+  text-wrap: pretty;
 }
 
 .recovery {
@@ -106,6 +107,10 @@ body {
   place-content: center;
   min-height: 70svh;
   text-align: center;
+}
+
+.recovery .card {
+  padding-top: 32px;
 }
 
 .recovery .lead {
@@ -137,7 +142,11 @@ body {
 
   .hero-introduction {
     gap: 8px;
-    padding-top: 0;
+    padding-top: 4px;
+  }
+
+  .headline {
+    font-size: 2rem;
   }
 }
 
