@@ -68,11 +68,17 @@ service cloud.firestore {
             || (role == 'callee' && isHolder(getRoom().to));
         }
 
+        // Rules have no loops. `join` converts each element to a string, so only a list of strings
+        // equals the result of joining and splitting it.
+        function isListOfStrings(values) {
+          return values is list && (values.size() == 0 || values.join(',').split(',') == values);
+        }
+
         // The bounds are MAX_SIGNAL_COUNT and MAX_SIGNALS_TOTAL_LENGTH of the contract.
         function isValidParticipant(participant) {
           return participant.keys().hasOnly(['ephemeralKey', 'signals', 'acceptedAt'])
             && participant.ephemeralKey.matches('[A-Za-z0-9_-]{43}')
-            && participant.signals is list
+            && isListOfStrings(participant.signals)
             && participant.signals.size() <= 64
             && participant.signals.join('').size() <= 65536;
         }

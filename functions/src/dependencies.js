@@ -33,6 +33,9 @@ export function createDependencies(app, settings) {
 
 /** Returns this instance's dependencies, which it creates during its first invocation. */
 export function getDependencies() {
-  dependencies ??= createDependencies(initializeApp(), parseSettings(readParameterValues()));
+  if (!dependencies) {
+    const settings = parseSettings(readParameterValues());
+    dependencies = createDependencies(initializeApp(), settings);
+  }
   return dependencies;
 }

@@ -55,7 +55,8 @@ const HANDLERS = {
  */
 export async function invokeCallable(dependencies, name, { data, auth, rawRequest }) {
   const result = v.safeParse(CALLABLES[name].request, data, { abortEarly: true });
-  if (!result.success) {
+  // An empty array satisfies an object schema that requires no field.
+  if (!result.success || Array.isArray(data)) {
     const message = `data does not match the request schema of ${name}`;
     throw new FivelineError(ERROR_CODES.invalidRequest, message);
   }

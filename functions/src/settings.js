@@ -47,7 +47,8 @@ const RATE_LIMIT_OVERRIDES = {
  */
 export function parseSettings(values) {
   function parseSetting(name, { schema, format }) {
-    const result = v.safeParse(schema, values[name]);
+    // A secret that was piped in from a command ends with a line break.
+    const result = v.safeParse(schema, values[name]?.trim());
     if (result.success) return result.output;
     throw new SettingError(`Setting ${name} is missing or invalid: expected ${format}`);
   }

@@ -24,6 +24,11 @@ export function getParticipantReference(db, roomId, role) {
   return getRoomReference(db, roomId).collection(COLLECTIONS.participants).doc(role);
 }
 
+export function addParticipantDeletions(db, batch, roomId) {
+  batch.delete(getParticipantReference(db, roomId, 'caller'));
+  batch.delete(getParticipantReference(db, roomId, 'callee'));
+}
+
 export function getWebCallerUid(roomId) {
   return `web-${roomId}`;
 }
@@ -41,8 +46,7 @@ export async function endRoom({ db, auth, clock }, room, endReason) {
   const batch = db.batch();
   replaceIfUnchanged(batch, room, createTombstone(clock, endReason));
   batch.delete(getIncomingCallReference(db, room.id));
-  batch.delete(getParticipantReference(db, room.id, 'caller'));
-  batch.delete(getParticipantReference(db, room.id, 'callee'));
+  addParticipantDeletions(db, batch, room.id);
   await batch.commit();
   if (room.get('from') === WEB_CALLER) await deleteAuthUser(auth, getWebCallerUid(room.id));
 }

@@ -1,18 +1,24 @@
 import { COLLECTIONS } from '@fiveline/contract/documents.js';
 
+import { deleteAuthUser } from '../authUsers.js';
 import { forEachPage, queryExpired } from '../firestore/paging.js';
 import { advanceRoom } from './advanceRoom.js';
-import { getWebCallerUid, isOpen } from './rooms.js';
+import { addParticipantDeletions, getWebCallerUid, isOpen } from './rooms.js';
 
-// A web caller that signs in after its call has ended recreates its Auth user. A tombstone does not
-// say whether its caller came from the website, and `deleteUsers` ignores unknown uids.
+/**
+ * Also deletes what a client can create as its call ends: a participant document, and the Auth user
+ * of a web caller that signs in late. A tombstone does not say where its caller came from.
+ */
 async function deleteTombstones({ db, auth }, tombstones) {
   if (tombstones.length === 0) return;
-  const { errors } = await auth.deleteUsers(tombstones.map(({ id }) => getWebCallerUid(id)));
-  if (errors.length > 0) throw errors[0].error;
+  const { users } = await auth.getUsers(tombstones.map(({ id }) => ({ uid: getWebCallerUid(id) })));
+  for (const { uid } of users) await deleteAuthUser(auth, uid);
 
   const batch = db.batch();
-  for (const tombstone of tombstones) batch.delete(tombstone.ref);
+  for (const tombstone of tombstones) {
+    batch.delete(tombstone.ref);
+    addParticipantDeletions(db, batch, tombstone.id);
+  }
   await batch.commit();
 }
 

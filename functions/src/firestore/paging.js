@@ -1,4 +1,5 @@
-export const PAGE_SIZE = 200;
+/** Also the most uids that `auth.getUsers` accepts. */
+export const PAGE_SIZE = 100;
 
 /** Calls `processPage` with the snapshots of each non-empty page of `query`, one page at a time. */
 export async function forEachPage(query, processPage) {
@@ -10,14 +11,17 @@ export async function forEachPage(query, processPage) {
   }
 }
 
-/** Commits one batch per page of `query`, to which `addDeletion` adds each document's writes. */
-export function deleteDocuments(
-  query,
-  addDeletion = (batch, snapshot) => batch.delete(snapshot.ref),
-) {
+/** Calls `processDocument` with each snapshot of `query`, one at a time. */
+export function forEachDocument(query, processDocument) {
+  return forEachPage(query, async (snapshots) => {
+    for (const snapshot of snapshots) await processDocument(snapshot);
+  });
+}
+
+export function deleteDocuments(query) {
   return forEachPage(query, (snapshots) => {
     const batch = query.firestore.batch();
-    for (const snapshot of snapshots) addDeletion(batch, snapshot);
+    for (const snapshot of snapshots) batch.delete(snapshot.ref);
     return batch.commit();
   });
 }
@@ -25,11 +29,4 @@ export function deleteDocuments(
 /** Returns the query for the documents of `collection` whose `expiresAt` has been reached. */
 export function queryExpired({ db, clock }, collection) {
   return db.collection(collection).where('expiresAt', '<=', new Date(clock.now()));
-}
-
-/** Calls `processDocument` with each snapshot of `query`, one at a time. */
-export function forEachDocument(query, processDocument) {
-  return forEachPage(query, async (snapshots) => {
-    for (const snapshot of snapshots) await processDocument(snapshot);
-  });
 }

@@ -4,7 +4,7 @@ import { COLLECTIONS } from '@fiveline/contract/documents.js';
 import { getBase64Length } from '@fiveline/contract/fields.js';
 import { MAX_IMAGE_CIPHERTEXT_BYTES } from '@fiveline/contract/limits.js';
 
-import { deleteDocuments } from '../firestore/paging.js';
+import { deleteDocuments, forEachPage } from '../firestore/paging.js';
 import { querySlotsOfRecipient, querySlotsOfSender } from './unreadSlots.js';
 
 /** A document holds at most 1 MiB. */
@@ -48,10 +48,18 @@ export function addMessageDeletion(db, batch, { id, imageRef }) {
   }
 }
 
-/** Deletes the envelopes that match `query`, with their images. */
+/**
+ * Deletes the envelopes that match `query`, with their images. Each message has its own commit,
+ * because deleted documents count toward the 10 MiB that Firestore allows a commit.
+ */
 export function deleteMessages(query) {
-  return deleteDocuments(query.select('id', 'imageRef', 'expiresAt'), (batch, envelope) =>
-    addMessageDeletion(query.firestore, batch, envelope.data()),
+  const deleteMessage = (envelope) => {
+    const batch = query.firestore.batch();
+    addMessageDeletion(query.firestore, batch, envelope.data());
+    return batch.commit();
+  };
+  return forEachPage(query.select('id', 'imageRef', 'expiresAt'), (envelopes) =>
+    Promise.all(envelopes.map(deleteMessage)),
   );
 }
 

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@fiveline/contract/limits.js';
 
+import { deleteAuthUser } from '../authUsers.js';
 import { getBlockListReference } from '../blocks/blockLists.js';
 import { endRoomsOfNumber } from '../calls/rooms.js';
 import { PRIVATE_COLLECTIONS } from '../firestore/collections.js';
 import { replaceIfUnchanged, retryOnConflict } from '../firestore/conflicts.js';
 import { deleteMessagesOfNumber } from '../messages/messageDocuments.js';
-import { deleteAuthUser } from '../authUsers.js';
 import { getClaims, getRecordReference, requireHolder } from './numberRecords.js';
 
 /** Exceeds the timeout of every callable, so each request that saw the number in use has ended. */
