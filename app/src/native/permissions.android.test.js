@@ -1,0 +1,42 @@
+import './test/expoModules';
+import { mockMicrophonePermission } from './test/microphonePermission';
+
+import { PermissionsAndroid, Platform } from 'react-native';
+
+import { permissions } from './permissions';
+
+const { BLUETOOTH_CONNECT, RECORD_AUDIO } = PermissionsAndroid.PERMISSIONS;
+
+async function listPrompts({ apiLevel, ...microphonePermission }) {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  mockMicrophonePermission(microphonePermission);
+  PermissionsAndroid.request.mockClear();
+  await permissions.requestPermission('microphone');
+  return PermissionsAndroid.request.mock.calls.flat();
+}
+
+test('asks for Bluetooth headsets after the microphone, from Android 12', async () => {
+  const prompts = await listPrompts({ apiLevel: 31, isGrantedOnPrompt: true });
+
+  expect(prompts).toEqual([RECORD_AUDIO, BLUETOOTH_CONNECT]);
+});
+
+test('asks only for the microphone before Android 12', async () => {
+  expect(await listPrompts({ apiLevel: 30, isGrantedOnPrompt: true })).toEqual([RECORD_AUDIO]);
+});
+
+test('does not ask for Bluetooth after the microphone is refused', async () => {
+  expect(await listPrompts({ apiLevel: 35, isGrantedOnPrompt: false })).toEqual([RECORD_AUDIO]);
+});
+
+test('asks for nothing once the microphone is granted', async () => {
+  expect(await listPrompts({ apiLevel: 35, isGranted: true })).toEqual([]);
+});
+
+test('grants the microphone when Bluetooth is refused', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(35);
+  mockMicrophonePermission({ isGrantedOnPrompt: false });
+  PermissionsAndroid.request.mockResolvedValueOnce('granted');
+
+  expect(await permissions.requestPermission('microphone')).toBe('granted');
+});
