@@ -8,8 +8,8 @@ import plist from '@expo/plist';
 import { execaNode } from 'execa';
 import configPlugins from 'expo/config-plugins.js';
 
+import { EXPO_ENV } from '../stack/expo.js';
 import { REPOSITORY_DIRECTORY } from '../stack/paths.js';
-import { EXPO_ENV } from '../stack/preview.js';
 
 const APP_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'app');
 const MODULES_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'node_modules');
