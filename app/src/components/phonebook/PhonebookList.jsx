@@ -94,7 +94,7 @@ export default function PhonebookList({ entries }) {
         />
       </Card>
       <AppText variant="caption" color="textSecondary" isCentered>
-        Tap a number to compare keys.{entries.length > 1 && ' Hold its bars to move it.'}
+        Tap a number to compare keys.{entries.length > 1 && '\nHold its dots and drag to reorder.'}
       </AppText>
     </Animated.ScrollView>
   );

@@ -1,16 +1,18 @@
 import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { deleteHiddenBlock, unblockNumber } from '../../store/blocks/blocksThunks';
-import { sizes } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
+import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import ListRow from '../ui/ListRow';
 import NumberAvatar from '../ui/NumberAvatar';
 import { showToast } from '../ui/showToast';
 
-const SUBTITLE_BY_PENDING_ACTION = {
+const PENDING_TEXT_BY_ACTION = {
   block: 'Not blocked yet',
   unblock: 'Not unblocked yet',
 };
@@ -38,7 +40,6 @@ export default function BlockedNumberRow({ number, blockId, pendingAction }) {
     <ListRow
       title={title}
       titleVariant={number ? 'number' : 'bodyStrong'}
-      subtitle={unblocking.isPending ? undefined : SUBTITLE_BY_PENDING_ACTION[pendingAction]}
       icon={EyeOff}
       tone="neutral"
       leading={number && <NumberAvatar number={number} size={sizes.iconTile} />}
@@ -49,8 +50,19 @@ export default function BlockedNumberRow({ number, blockId, pendingAction }) {
           variant="secondary"
           isLoading={unblocking.isPending}
           onPress={unblocking.runAction}
+          style={styles.button}
         />
       }
-    />
+    >
+      {pendingAction && !unblocking.isPending && (
+        <AppText variant="caption" color="warning">
+          {PENDING_TEXT_BY_ACTION[pendingAction]}
+        </AppText>
+      )}
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+});

@@ -16,7 +16,7 @@ export default function FingerprintCard({ label, publicKey, color = 'text', isEl
   const spokenText = groups.map((group) => [...group].join(' ')).join(', ');
 
   return (
-    <Card isPadded isElevated={isElevated}>
+    <Card isPadded isElevated={isElevated} style={styles.card}>
       <AppText variant="label" color="textSecondary" isCentered>
         {label}
       </AppText>
@@ -42,6 +42,7 @@ export default function FingerprintCard({ label, publicKey, color = 'text', isEl
 }
 
 const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.sm },
   lines: { gap: spacing.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap' },
   group: { flexGrow: 1, minWidth: '25%', letterSpacing: 0 },

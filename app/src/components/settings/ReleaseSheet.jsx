@@ -30,10 +30,10 @@ export default function ReleaseSheet({ number }) {
         <ListRow
           icon={Mail}
           tone="destructive"
-          title="Unread messages go"
+          title="Unread messages are lost"
           subtitle="Both to you and from you"
         />
-        <ListRow icon={Ban} tone="destructive" title="Your blocks go" />
+        <ListRow icon={Ban} tone="destructive" title="Your blocks are cleared" />
         <ListRow icon={BookMarked} tone="success" title="Your phonebook stays" />
       </Card>
       <OfflineBanner message="You can release it once you're back online." />

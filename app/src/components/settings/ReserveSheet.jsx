@@ -34,7 +34,7 @@ export default function ReserveSheet() {
     <SheetLayout
       icon={BookmarkCheck}
       title={`Keep ${number}`}
-      message={`It stays yours as long as you open Fiveline at least once every ${NUMBER_LIFETIME_DAYS.reserved} days.`}
+      message={`It stays yours as long as you open Fiveline at least once every ${NUMBER_LIFETIME_DAYS.reserved}\u00A0days.`}
     >
       <Card isElevated>
         <View accessible style={styles.row}>

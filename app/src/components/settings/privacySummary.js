@@ -13,12 +13,13 @@ import Hash from 'lucide-react-native/icons/hash';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Timer from 'lucide-react-native/icons/timer';
 import UserX from 'lucide-react-native/icons/user-x';
 import Wifi from 'lucide-react-native/icons/wifi';
 
 export const PRIVACY_SECTIONS = [
   {
-    title: 'Never',
+    title: 'Never known',
     tone: 'success',
     facts: [
       {
@@ -45,18 +46,23 @@ export const PRIVACY_SECTIONS = [
       {
         icon: ArrowLeftRight,
         title: 'Who contacts whom, briefly',
-        subtitle: `Both numbers and the time, until a call ends or a message is read, and for ${MESSAGE_LIFETIME_DAYS} days if it never is. It also sees, but doesn't keep, the numbers you look up or save.`,
+        subtitle: `Both numbers and the time, until a call ends or a message is read, or for ${MESSAGE_LIFETIME_DAYS} days if it never is. The server also sees, but doesn't keep, the numbers you look up or save.`,
       },
       {
         icon: Ban,
         title: 'Your blocks',
-        subtitle: 'They are scrambled, but whoever runs Fiveline could work out who blocked whom.',
+        subtitle: `They are scrambled, but whoever runs Fiveline could work out who blocked whom and, for ${MESSAGE_LIFETIME_DAYS} days, that a blocked number wrote to you.`,
       },
       {
         icon: Gauge,
         title: 'Counts that stop abuse',
         subtitle:
-          'How often a number or internet address acts, never towards whom. They are scrambled, and deleted within about a day.',
+          'How often a number or internet address is used, never who contacted whom. They are scrambled, and deleted within about a day.',
+      },
+      {
+        icon: Timer,
+        title: 'Traces that name nobody',
+        subtitle: `That some call ended, for an hour, and that some message was sent, for ${MESSAGE_LIFETIME_DAYS} days. Anything deleted can be recovered for one more hour.`,
       },
     ],
   },
@@ -80,12 +86,13 @@ export const PRIVACY_SECTIONS = [
         icon: Wifi,
         title: 'Your internet address',
         subtitle:
-          "Our call relay sees it. So does Google, which hosts our server and can keep it with your number for some weeks. The people you talk to don't.",
+          "Our server and call relay see it. So does Google, which hosts the server and can keep it with your number for some weeks. The people you talk to don't.",
       },
       {
         icon: Bell,
         title: "When you're notified",
-        subtitle: 'Apple or Google sees when a call or message reaches you, but not who from.',
+        subtitle:
+          "Apple or Google sees when a call or message reaches you, but not who from. Android shows a caller's number on the lock screen, and in its notification history if that is on.",
       },
     ],
   },

@@ -11,7 +11,7 @@ import { selectIdentity } from '../../store/identity/identitySlice';
 const OWN_KEY_STEPS = [
   'Meet, or talk somewhere outside Fiveline.',
   'They tap your number in their phonebook, then Compare keys.',
-  'Read this out. If it all matches, only you two can read or hear what you share.',
+  'Read this out. If it all matches, they have your real key. Then check theirs.',
 ];
 
 /** Route params: none for this device's key, `number` for another's, plus a message's `publicKey`. */

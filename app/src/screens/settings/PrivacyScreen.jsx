@@ -15,7 +15,7 @@ export default function PrivacyScreen({ navigation }) {
     <Screen header={<ScreenHeader title="What Fiveline knows" onBack={navigation.goBack} />}>
       <View style={styles.introduction}>
         <AppText variant="heading" isCentered>
-          Little, and not for long
+          Very little
         </AppText>
         <AppText color="textSecondary" isCentered>
           Here is all of it, and where the protection ends.

@@ -2,13 +2,15 @@ import { logError } from '@fiveline/client/logError.js';
 import { ERROR_CODES } from '@fiveline/contract/errors.js';
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { callChanged } from '../call/callSlice';
 import { identityEnded } from '../identity/identitySlice';
 import {
   phonebookEntryAdded,
   phonebookLoaded,
   selectPhonebookEntries,
+  selectPhonebookEntry,
 } from '../phonebook/phonebookSlice';
-import { keyObserved, selectPinnedKey } from './keysSlice';
+import { keyObserved, keysObserved, selectPinnedKey } from './keysSlice';
 import { lookUpKey } from './keysThunks';
 
 /** Failures that leave an entry without a key until one is seen. */
@@ -37,9 +39,17 @@ async function storeFirstSeenKey(action, { dispatch, getState, extra: services }
   }
 }
 
+/** A connected call proves that the peer holds its key. An unsaved caller is not remembered. */
+function observeSavedPeerKey({ payload: call }, { dispatch, getState }) {
+  if (call?.state === 'connected' && selectPhonebookEntry(getState(), call.peerNumber)) {
+    dispatch(keyObserved({ number: call.peerNumber, publicKey: call.peerPublicKey }));
+  }
+}
+
 export function addKeysListeners(startListening) {
+  startListening({ actionCreator: callChanged, effect: observeSavedPeerKey });
   startListening({ actionCreator: phonebookEntryAdded, effect: lookUpAddedNumber });
-  startListening({ matcher: isAnyOf(keyObserved, phonebookLoaded), effect: storeFirstSeenKey });
+  startListening({ matcher: isAnyOf(keysObserved, phonebookLoaded), effect: storeFirstSeenKey });
   startListening({
     actionCreator: identityEnded,
     effect: (action, { extra: services }) => services.directory.clearCache(),

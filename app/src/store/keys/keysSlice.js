@@ -13,9 +13,11 @@ export const keysSlice = createSlice({
   name: 'keys',
   initialState,
   reducers: {
-    keyObserved(state, { payload: { number, publicKey } }) {
-      state[number] ??= { pinnedKey: publicKey };
-      state[number].latestKey = publicKey;
+    keysObserved(state, { payload: keys }) {
+      for (const { number, publicKey } of keys) {
+        state[number] ??= { pinnedKey: publicKey };
+        state[number].latestKey = publicKey;
+      }
     },
     keyTrusted(state, { payload: { number, publicKey } }) {
       state[number] = { pinnedKey: publicKey, latestKey: publicKey };
@@ -24,7 +26,10 @@ export const keysSlice = createSlice({
   extraReducers: (builder) => builder.addCase(identityEnded, () => initialState),
 });
 
-export const { keyObserved, keyTrusted } = keysSlice.actions;
+export const { keysObserved, keyTrusted } = keysSlice.actions;
+
+/** @param {{ number: string, publicKey: string }} key */
+export const keyObserved = (key) => keysObserved([key]);
 
 /** The phonebook's key for `number`, else the first one seen or trusted since launch, else `null`. */
 export function selectPinnedKey(state, number) {

@@ -1,0 +1,72 @@
+import { submitNumber } from '../../../e2e/support/holderActions.js';
+
+export const scenes = {
+  async reserve({ openPhone, capture }) {
+    const phone = await openPhone();
+    await phone.tap('Reserve');
+    await capture(phone, 'reserve');
+
+    await phone.failCallable('reserveNumber');
+    await phone.tap('Reserve this number');
+    await phone.page.getByRole('alert').first().waitFor();
+    await capture(phone, 'reserve-failed');
+    await phone.controls.setOnline(false);
+    await capture(phone, 'reserve-offline');
+  },
+
+  async settings({ openPhone, capture }) {
+    const phone = await openPhone();
+    await phone.tap('Settings');
+    await capture(phone, 'settings');
+
+    await phone.tap('Key fingerprint');
+    await capture(phone, 'own-fingerprint');
+    await phone.tap('Back');
+
+    await phone.tap('What Fiveline knows');
+    await capture(phone, 'privacy');
+    await capture(phone, 'privacy-whole', { sizes: [{ width: 390, height: 2_300 }] });
+    await phone.tap('Back');
+
+    await phone.tap('Release my number');
+    await capture(phone, 'release');
+    await phone.tap('Keep my number');
+
+    await phone.tap('Do not disturb');
+    await phone.waitForText('Calls ring out. Messages still arrive.');
+    await phone.hangCallable('updateReachability');
+    await phone.tap('Web callers');
+    await capture(phone, 'settings-pending');
+  },
+
+  async withoutLock({ openPhone, capture }) {
+    const phone = await openPhone();
+    await phone.controls.setBiometricMethod('none');
+    await phone.controls.setAppState('background');
+    await phone.controls.setAppState('active');
+    await phone.controls.setOnline(false);
+    await phone.tap('Settings');
+    await capture(phone, 'settings-offline-without-lock');
+    await phone.tap(/^Screen lock/);
+    await capture(phone, 'set-screen-lock');
+  },
+
+  async blocks({ openPhone, capture }) {
+    const [phone, peer] = await Promise.all([openPhone(), openPhone()]);
+    await phone.tap('Settings');
+    await phone.tap('Blocked numbers');
+    await capture(phone, 'blocked-empty');
+
+    await phone.tap('Block a number');
+    await capture(phone, 'block-number');
+    await phone.tap('Cancel');
+    await submitNumber(phone, peer.number, 'Block');
+    await phone.waitForText(`${peer.number} blocked`);
+    await capture(phone, 'blocked-list');
+
+    await phone.controls.setOnline(false);
+    await submitNumber(phone, '73059', 'Block');
+    await phone.waitForText('Not blocked yet');
+    await capture(phone, 'blocked-offline');
+  },
+};
