@@ -41,7 +41,7 @@ export async function writeEmulatorProject({
   ports,
   parameters,
   secrets,
-  functionsEntry = path.join(FUNCTIONS_DIRECTORY, 'index.js'),
+  functionsEntry = path.join(import.meta.dirname, 'functionsEntry.js'),
 }) {
   const manifest = JSON.parse(await readFile(path.join(FUNCTIONS_DIRECTORY, 'package.json')));
   const contentByPath = {

@@ -1,10 +1,24 @@
 import path from 'node:path';
 
+import express from 'express';
+
 import { getOrigin } from '../settings.js';
+import { EXPO_CLI_PATH, EXPO_ENV } from './expo.js';
+import { startHttpServer } from './httpServer.js';
 import { REPOSITORY_DIRECTORY } from './paths.js';
 import { startProcess } from './startProcess.js';
 
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+function startExpo(directory, args, options) {
+  return startProcess({
+    name: 'preview',
+    command: process.execPath,
+    args: [EXPO_CLI_PATH, ...args],
+    cwd: path.join(REPOSITORY_DIRECTORY, 'dev'),
+    env: EXPO_ENV,
+    logPath: path.join(directory, 'preview.log'),
+    ...options,
+  });
+}
 
 /** Metro compiles on the first request. It reports a failure in its output and in the browser. */
 async function compileBundle(origin) {
@@ -13,21 +27,29 @@ async function compileBundle(origin) {
   await (await fetch(new URL(bundlePath, origin))).arrayBuffer();
 }
 
-/** Starts Metro for the Expo web project in dev/. */
-export function startPreview({ directory, ports, isProductionMode, onOutput }) {
-  const modeArgs = isProductionMode ? ['--no-dev'] : [];
-  const metro = startProcess({
-    name: 'preview',
-    command: process.execPath,
-    args: [
-      path.join(REPOSITORY_DIRECTORY, 'node_modules/expo/bin/cli'),
-      ...['start', '--localhost', '--port', String(ports.preview), ...modeArgs],
-    ],
-    cwd: path.join(REPOSITORY_DIRECTORY, 'dev'),
-    env: { ...EXPO_ENV, NODE_ENV: isProductionMode ? 'production' : 'development' },
-    readyPattern: /Waiting on/,
-    logPath: path.join(directory, 'preview.log'),
-    onOutput,
-  });
+function startMetro({ directory, ports, onOutput }) {
+  const args = ['start', '--localhost', '--port', String(ports.preview)];
+  const metro = startExpo(directory, args, { readyPattern: /Waiting on/, onOutput });
   return { ...metro, ready: metro.ready.then(() => compileBundle(getOrigin(ports.preview))) };
+}
+
+/** Metro serialises a production bundle again for each request, which takes seconds. */
+function startStaticExport({ directory, ports }) {
+  const outputDirectory = path.join(directory, 'preview');
+  const args = ['export', '--platform', 'web', '--output-dir', outputDirectory];
+  const exporter = startExpo(directory, args, { readyPattern: /^Exported/ });
+  const server = startHttpServer(express().use(express.static(outputDirectory)), ports.preview);
+  return {
+    ready: Promise.all([exporter.ready, server.ready]),
+    stop: () => Promise.all([exporter.stop(), server.stop()]),
+  };
+}
+
+/**
+ * Serves the Expo web project in dev/.
+ *
+ * @returns {import('./startProcess.js').Service}
+ */
+export function startPreview(options) {
+  return options.isProductionMode ? startStaticExport(options) : startMetro(options);
 }

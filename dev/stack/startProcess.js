@@ -27,8 +27,7 @@ export function startProcess({ name, command, args, cwd, env, readyPattern, logP
     stdin: 'ignore',
   });
 
-  // The whole group is signalled because the Firebase CLI waits for running functions, and the
-  // ring timeout runs for 45 seconds.
+  // The whole group is signalled, because the Firebase CLI would wait for running functions.
   function signalProcessGroup(signal) {
     if (subprocess.exitCode === null && !subprocess.signalCode)
       process.kill(-subprocess.pid, signal);

@@ -20,7 +20,7 @@ const START_CLIENT_BY_NAME = { preview: startPreview, website: startWebsite };
  * @property {('preview' | 'website')[]} [clients] The pages to serve.
  * @property {boolean} [isProductionMode] Serves optimised builds, without hot reloading.
  * @property {string} [host] The address of the emulators and the relay.
- * @property {string} [functionsEntry] The path of a module to run in place of functions/index.js.
+ * @property {string} [functionsEntry] The path of a module to run in place of functionsEntry.js.
  * @property {Record<string, string>} [functionsParameters] Overrides the dev parameters.
  * @property {(line: string) => void} [onOutput] Receives what the servers print once ready.
  * @property {AbortSignal} [signal] Abandons the start.
@@ -70,7 +70,7 @@ export async function startStack({
     startPushGateway({ port: ports.pushGateway, bearerToken: DEV_SECRETS.PUSH_GATEWAY_TOKEN }),
     startNetworkShaper({ ports }),
     ...clients.map((name) =>
-      START_CLIENT_BY_NAME[name]({ directory, ports, isProductionMode, onOutput }),
+      START_CLIENT_BY_NAME[name]({ directory, host, ports, isProductionMode, onOutput }),
     ),
   ];
   async function stopServices() {

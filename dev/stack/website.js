@@ -18,15 +18,16 @@ async function startProductionServer(config) {
 }
 
 /** @returns {import('./startProcess.js').Service} */
-export function startWebsite({ directory, ports, isProductionMode }) {
+export function startWebsite({ directory, host, ports, isProductionMode }) {
   const address = { host: LOOPBACK_HOST, port: ports.website, strictPort: true };
   const backendOrigins = [ports.auth, ports.firestore, ports.functions].map((port) =>
-    getOrigin(port),
+    getOrigin(port, host),
   );
   const config = mergeConfig(createWebsiteConfig({ backendOrigins }), {
     configFile: false,
     root: path.join(REPOSITORY_DIRECTORY, 'dev/website'),
     logLevel: 'warn',
+    define: { 'import.meta.env.STACK_HOST': JSON.stringify(host) },
     server: address,
     preview: address,
     build: { outDir: path.join(directory, 'website'), emptyOutDir: true },

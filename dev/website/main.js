@@ -7,6 +7,9 @@ import { getPortsOfPage } from '../settings.js';
 startWebsite({
   async loadBackend() {
     const { createEmulatorBackend } = await import('../createEmulatorBackend.js');
-    return createEmulatorBackend({ ports: getPortsOfPage('website') });
+    return createEmulatorBackend({
+      host: import.meta.env.STACK_HOST,
+      ports: getPortsOfPage('website'),
+    });
   },
 });

@@ -57,6 +57,7 @@ export function createSystem({ fakes, link, storedEntries, permissionOverrides }
       permissions,
       notifications: controls.getNotifications(),
       callAudio: controls.getCallAudio(),
+      sharedTexts: controls.getSharedTexts(),
     };
     storedEntries.set('settings', JSON.stringify({ isOnline, biometricResult, permissions }));
     listeners.forEach((listener) => listener(status));
@@ -99,6 +100,7 @@ export function createSystem({ fakes, link, storedEntries, permissionOverrides }
       callAudio: observeMethods(adapters.callAudio, refreshStatus),
       notifications: observeMethods(adapters.notifications, refreshStatus),
       permissions: observeMethods(adapters.permissions, refreshStatus),
+      sharing: observeMethods(adapters.sharing, refreshStatus),
     },
     controls: {
       ...observeMethods({ setPermission: controls.setPermission }, refreshStatus),

@@ -19,6 +19,7 @@ export default function Phone({ controls, system, services, store }) {
   const app = useMemo(() => <App services={services} store={store} />, [services, store]);
   const isTall = height >= MIN_TALL_SCREEN_HEIGHT;
   const insets = isTall ? TALL_SCREEN_INSETS : SHORT_SCREEN_INSETS;
+  const { sharedTexts } = status;
   const isInBackground = status.appState === 'background';
 
   return (
@@ -31,6 +32,9 @@ export default function Phone({ controls, system, services, store }) {
       <div className="system-layer" data-tall={isTall}>
         {isInBackground && (
           <SystemScreen controls={controls} notifications={status.notifications} />
+        )}
+        {sharedTexts.length > 0 && (
+          <div key={sharedTexts.length} className="share-sheet" data-text={sharedTexts.at(-1)} />
         )}
         <StatusBar height={insets.top} isOnline={status.isOnline} />
         {isTall && <div className="home-indicator" />}

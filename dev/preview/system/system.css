@@ -140,3 +140,26 @@
   font-weight: 600;
   box-shadow: -1px -1px var(--border);
 }
+
+.share-sheet {
+  position: absolute;
+  inset: auto 0 0;
+  padding: 32px 24px 72px;
+  border-radius: 22px 22px 0 0;
+  background: var(--track);
+  font-size: 17px;
+  text-align: center;
+  translate: 0 100%;
+  animation: show-share-sheet 2.5s;
+}
+
+.share-sheet::before {
+  content: 'The share sheet opens with “' attr(data-text) '”';
+}
+
+@keyframes show-share-sheet {
+  10%,
+  90% {
+    translate: 0;
+  }
+}
