@@ -24,6 +24,7 @@ function createProject(platform) {
     rootDir: __dirname,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: ['<rootDir>/src/**/*.test.{js,jsx}'],
+    testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(ios|android)\\.test\\.`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpTests.js'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },

@@ -14,7 +14,7 @@ import { getFunctions } from 'firebase/functions';
  * @param {{ apiKey: string, projectId: string, functionsRegion: string }} settings
  * @param {string} [appName] Distinguishes several clients in one JavaScript context.
  */
-export function initializeFirebase({ apiKey, projectId, functionsRegion }, appName) {
+export function initializeFirebase({ apiKey, projectId, functionsRegion }, appName = 'fiveline') {
   // Firestore's own log lines can hold document paths and query values.
   setLogLevel('silent');
   const app = initializeApp(
