@@ -10,6 +10,8 @@ import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import { formatCount } from './composeText';
 
+const MIN_COUNTER_WIDTH = 72;
+
 export default function ComposeToolbar({ draftImage, characterCount, canSend, isSending, onSend }) {
   const [countText, limitText] = [characterCount, MAX_TEXT_CODE_POINTS].map(formatCount);
 
@@ -49,7 +51,14 @@ export default function ComposeToolbar({ draftImage, characterCount, canSend, is
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  counter: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  // With large text, Send moves to a line of its own.
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  counter: { flex: 1, minWidth: MIN_COUNTER_WIDTH, marginLeft: -spacing.sm, textAlign: 'right' },
   send: { paddingHorizontal: spacing.lg },
 });

@@ -5,24 +5,24 @@ import { radii } from '../../theme/tokens';
 import Card from '../ui/Card';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
+import Touchable from '../ui/Touchable';
 
-const THUMBNAIL_SIZE = 64;
+const THUMBNAIL_SIZE = 56;
 
-export default function DraftImagePreview({ image, isDisabled, onRemove }) {
+export default function DraftImagePreview({ image, isDisabled, onExpand, onRemove }) {
   return (
     <Card>
       <ListRow
         title="Image attached"
-        subtitle="Location and camera details removed"
+        subtitle="Location removed"
         leading={
-          <Image
-            accessible
-            role="img"
-            aria-label="Preview of the attached image"
-            source={{ uri: image.uri }}
-            accessibilityIgnoresInvertColors
-            style={styles.thumbnail}
-          />
+          <Touchable label="View image full screen" onPress={onExpand}>
+            <Image
+              source={{ uri: image.uri }}
+              accessibilityIgnoresInvertColors
+              style={styles.thumbnail}
+            />
+          </Touchable>
         }
         trailing={
           <IconButton icon={X} label="Remove image" isDisabled={isDisabled} onPress={onRemove} />

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
-  warningText: { flexShrink: 1 },
+  warningText: { flex: 1 },
 });

@@ -29,7 +29,7 @@ export default function MessageStatus({ status, error, onBack, onDelete, onRetry
         icon={Flame}
         tone="accent"
         title="Deleted for good"
-        message="This message was deleted when you left Fiveline."
+        message="It was deleted when you left the app."
       />
     );
   }

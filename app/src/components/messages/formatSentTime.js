@@ -18,7 +18,7 @@ function formatDay(sentAt, serverTime) {
 /** Returns the day and the time in the phone's clock format, such as "Yesterday, 21:08". */
 export function formatSentTime(sentAt, serverTime) {
   const time = new Date(sentAt).toLocaleTimeString(undefined, {
-    hour: 'numeric',
+    hour: '2-digit',
     minute: '2-digit',
   });
   return `${formatDay(sentAt, serverTime)}, ${time}`;

@@ -25,7 +25,8 @@ function getTextDirection(text, defaultDirection) {
 export function splitByDirection(text) {
   const blocks = [];
   let direction = getTextDirection(text, 'ltr');
-  for (const line of text.split('\n')) {
+  // Blank lines stay with the line after them, because a trailing one may not be drawn.
+  for (const line of text.split(/(?<!\n)\n/)) {
     direction = getTextDirection(line, direction);
     const lastBlock = blocks.at(-1);
     if (lastBlock?.direction === direction) lastBlock.text += `\n${line}`;

@@ -2,31 +2,11 @@ import { logError } from '@fiveline/client/logError.js';
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 
-import { selectCall } from '../../store/call/callSlice';
-import { selectAppState } from '../../store/device/deviceSlice';
 import { messagesRemoved } from '../../store/messages/messagesSlice';
+import { subscribeToAppExit } from '../../store/messages/subscribeToAppExit';
 import { useServices } from '../useServices';
 import { useCaptureBlock } from './useCaptureBlock';
 import { useUnlockMessage } from './useUnlockMessage';
-
-// Answering a call can show Android's microphone prompt, which reports the app as in the background.
-const CALL_SETUP_STATES = ['ringing', 'connecting'];
-
-function selectHasLeftApp(state) {
-  const isCallInSetup = CALL_SETUP_STATES.includes(selectCall(state)?.state);
-  return selectAppState(state) === 'background' && !isCallInSetup;
-}
-
-// Only a transition counts: after Android's passcode screen, the state starts as `background`.
-function subscribeToAppExit(store, onExit) {
-  let hadLeftApp = selectHasLeftApp(store.getState());
-  return store.subscribe(() => {
-    const hasLeftApp = selectHasLeftApp(store.getState());
-    const isExit = hasLeftApp && !hadLeftApp;
-    hadLeftApp = hasLeftApp;
-    if (isExit) onExit();
-  });
-}
 
 const STATUS_AFTER_EXIT = { opening: 'locked', open: 'destroyed' };
 

@@ -17,7 +17,7 @@ const NO_LOCK_EXPLANATION = {
   icon: LockKeyholeOpen,
   title: 'Set a screen lock first',
   message:
-    "Messages open only for you, and this phone has no lock to check that with. Add a passcode in your phone's settings. Your message stays unread until then.",
+    "Fiveline checks that it's you before opening a message. Add a passcode in your phone's settings, then try again.",
   confirmLabel: 'Open Settings',
   cancelLabel: 'Not now',
 };

@@ -3,11 +3,11 @@ import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import { NUMBER_LENGTH } from '@fiveline/contract/limits.js';
 import { useIsFocused } from '@react-navigation/native';
 import BookMarked from 'lucide-react-native/icons/book-marked';
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import CameraDeniedNotice from '../../components/messages/CameraDeniedNotice';
 import {
   getLengthErrorText,
   getSendErrorText,
@@ -16,8 +16,8 @@ import {
 import ComposeToolbar from '../../components/messages/ComposeToolbar';
 import DraftImagePreview from '../../components/messages/DraftImagePreview';
 import DraftTextInput from '../../components/messages/DraftTextInput';
+import ImageViewer from '../../components/messages/ImageViewer';
 import PhonebookPicker from '../../components/phonebook/PhonebookPicker';
-import Banner from '../../components/ui/Banner';
 import ErrorText from '../../components/ui/ErrorText';
 import IconButton from '../../components/ui/IconButton';
 import NumberField from '../../components/ui/NumberField';
@@ -38,6 +38,7 @@ export default function ComposeScreen({ navigation, route }) {
   const [to, setTo] = useState(initialNumber);
   const [text, setText] = useState('');
   const [isNumberMissing, setIsNumberMissing] = useState(false);
+  const [isImageExpanded, setIsImageExpanded] = useState(false);
   const isOnline = useSelector(selectIsOnline);
   const { openSheet, closeSheet } = useSheet();
   const draftImage = useDraftImage();
@@ -88,58 +89,60 @@ export default function ComposeScreen({ navigation, route }) {
   }
 
   return (
-    <Screen
-      header={<ScreenHeader title="New message" onClose={navigation.goBack} />}
-      contentStyle={styles.content}
-      footer={
-        <>
-          <ErrorText>{getDraftErrorText()}</ErrorText>
-          <ComposeToolbar
-            draftImage={draftImage}
-            characterCount={characterCount}
-            canSend={isOnline && hasContent && !lengthErrorText && !draftImage.isPending}
-            isSending={isSending}
-            onSend={handleSend}
-          />
-        </>
-      }
-    >
-      <OfflineBanner message="You can send once you're back online." />
-      <NumberField
-        label="To"
-        value={to}
-        onChangeValue={changeNumber}
-        errorText={getNumberErrorText()}
-        autoFocus={initialNumber === ''}
-        isDisabled={isSending}
-        trailing={
-          <IconButton
-            icon={BookMarked}
-            label="Choose from phonebook"
-            variant="plain"
-            isDisabled={isSending}
-            onPress={() => openSheet(<PhonebookPicker onSelect={changeNumber} />)}
-          />
+    <ImageViewer image={isImageExpanded ? image : null} onClose={() => setIsImageExpanded(false)}>
+      <Screen
+        header={<ScreenHeader title="New message" onClose={navigation.goBack} />}
+        contentStyle={styles.content}
+        footer={
+          <>
+            <ErrorText>{getDraftErrorText()}</ErrorText>
+            <ComposeToolbar
+              draftImage={draftImage}
+              characterCount={characterCount}
+              canSend={isOnline && hasContent && !lengthErrorText && !draftImage.isPending}
+              isSending={isSending}
+              onSend={handleSend}
+            />
+          </>
         }
-      />
-      <DraftTextInput
-        value={text}
-        onChangeText={setText}
-        autoFocus={initialNumber !== ''}
-        isDisabled={isSending}
-      />
-      {image && (
-        <DraftImagePreview image={image} isDisabled={isSending} onRemove={draftImage.removeImage} />
-      )}
-      {draftImage.isCameraDenied && (
-        <Banner
-          icon={CameraOff}
-          tone="neutral"
-          title="Camera access is off for Fiveline"
-          actions={[{ label: 'Open Settings', onPress: draftImage.openSettings }]}
+      >
+        <OfflineBanner message="You can send once you're back online." />
+        <NumberField
+          label="To"
+          value={to}
+          onChangeValue={changeNumber}
+          errorText={getNumberErrorText()}
+          autoFocus={initialNumber === ''}
+          isDisabled={isSending}
+          trailing={
+            <IconButton
+              icon={BookMarked}
+              label="Choose from phonebook"
+              variant="plain"
+              isDisabled={isSending}
+              onPress={() => openSheet(<PhonebookPicker onSelect={changeNumber} />)}
+            />
+          }
         />
-      )}
-    </Screen>
+        <DraftTextInput
+          value={text}
+          onChangeText={setText}
+          autoFocus={initialNumber !== ''}
+          isDisabled={isSending}
+        />
+        {image && (
+          <DraftImagePreview
+            image={image}
+            isDisabled={isSending}
+            onExpand={() => setIsImageExpanded(true)}
+            onRemove={draftImage.removeImage}
+          />
+        )}
+        {draftImage.isCameraDenied && (
+          <CameraDeniedNotice onOpenSettings={draftImage.openSettings} />
+        )}
+      </Screen>
+    </ImageViewer>
   );
 }
 

@@ -16,7 +16,6 @@ import AppText from '../../components/ui/AppText';
 import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
-import Layer from '../../components/ui/Layer';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useHasKeyChanged } from '../../hooks/messages/useHasKeyChanged';
@@ -81,41 +80,36 @@ function MessageView({ header, navigation }) {
   );
 
   return (
-    <>
-      <Layer isCovered={Boolean(expandedImage)}>
-        <Screen header={screenHeader} footer={footer}>
-          {message && hasKeyChanged && (
-            <Banner
-              icon={TriangleAlert}
-              title={KEY_CHANGED_TEXT}
-              message="Someone else may have the number now."
-              actions={[{ label: 'Compare keys', onPress: () => compareKeys(header) }]}
-            />
-          )}
-          {message?.image && (
-            <MessageImage
-              image={message.image}
-              hasText={message.text !== ''}
-              onPress={() => setIsImageExpanded(true)}
-            />
-          )}
-          {message ? (
-            <MessageText text={message.text} />
-          ) : (
-            <MessageStatus
-              status={status}
-              error={error}
-              onBack={navigation.goBack}
-              onDelete={() => deleteMessage(header)}
-              onRetry={retryOpening}
-            />
-          )}
-        </Screen>
-      </Layer>
-      {expandedImage && (
-        <ImageViewer image={expandedImage} onClose={() => setIsImageExpanded(false)} />
-      )}
-    </>
+    <ImageViewer image={expandedImage} onClose={() => setIsImageExpanded(false)}>
+      <Screen header={screenHeader} footer={footer}>
+        {message && hasKeyChanged && (
+          <Banner
+            icon={TriangleAlert}
+            title={KEY_CHANGED_TEXT}
+            message="Someone else may have the number now."
+            actions={[{ label: 'Compare keys', onPress: () => compareKeys(header) }]}
+          />
+        )}
+        {message?.image && (
+          <MessageImage
+            image={message.image}
+            hasText={message.text !== ''}
+            onPress={() => setIsImageExpanded(true)}
+          />
+        )}
+        {message ? (
+          <MessageText text={message.text} />
+        ) : (
+          <MessageStatus
+            status={status}
+            error={error}
+            onBack={navigation.goBack}
+            onDelete={() => deleteMessage(header)}
+            onRetry={retryOpening}
+          />
+        )}
+      </Screen>
+    </ImageViewer>
   );
 }
 
