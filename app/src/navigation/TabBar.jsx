@@ -3,7 +3,7 @@ import Grip from 'lucide-react-native/icons/grip';
 import House from 'lucide-react-native/icons/house';
 import Mail from 'lucide-react-native/icons/mail';
 import Settings from 'lucide-react-native/icons/settings';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AppText from '../components/ui/AppText';
@@ -13,7 +13,7 @@ import { selectUnreadCount } from '../store/messages/messagesSlice';
 import { applyOpacity, colors, radii, sizes, spacing } from '../theme/tokens';
 
 const TAB_ICON_SIZE = 22;
-const DIAL_BUTTON_SIZE = 68;
+const MIN_REGULAR_WIDTH = 360;
 
 function TabButton({ name, icon: Icon, isSelected, unreadCount = 0, onPress }) {
   const color = isSelected ? 'accent' : 'textSecondary';
@@ -41,6 +41,7 @@ function TabButton({ name, icon: Icon, isSelected, unreadCount = 0, onPress }) {
 
 export default function TabBar({ state, navigation, insets }) {
   const unreadCount = useSelector(selectUnreadCount);
+  const frameSize = useWindowDimensions().width < MIN_REGULAR_WIDTH ? 58 : 68;
 
   function getTabProps(name) {
     return {
@@ -54,7 +55,7 @@ export default function TabBar({ state, navigation, insets }) {
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <TabButton icon={House} {...getTabProps('Home')} />
       <TabButton icon={Mail} unreadCount={unreadCount} {...getTabProps('Messages')} />
-      <View style={styles.dialButtonFrame}>
+      <View style={[styles.dialButtonFrame, { width: frameSize, height: frameSize }]}>
         <Touchable
           label="Dial pad"
           onPress={() => navigation.navigate('DialPad')}
@@ -80,10 +81,8 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: spacing.sm },
   badge: { position: 'absolute', top: spacing.xs, left: '54%' },
   dialButtonFrame: {
-    width: DIAL_BUTTON_SIZE,
-    height: DIAL_BUTTON_SIZE,
     marginTop: -spacing.xl + spacing.xs,
-    marginHorizontal: -spacing.xs,
+    marginHorizontal: -2,
     padding: 5,
     borderRadius: radii.pill,
     backgroundColor: colors.background,

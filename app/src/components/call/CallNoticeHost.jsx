@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectCall, selectIsCallMinimized } from '../../store/call/callSlice';
 import {
   missedCallNoticeDismissed,
@@ -25,6 +26,7 @@ function useCallNotice() {
   const minimizedCall = useSelector(selectMinimizedCall);
   const endedCall = useSelector(selectEndedCallNotice);
   const hasMissedCall = useSelector(selectHasMissedCall);
+  useAnnouncement(hasMissedCall && 'Missed call');
 
   if (minimizedCall) return <MinimizedCallBar call={minimizedCall} />;
   if (endedCall) return <EndedCallNotice notice={endedCall} />;

@@ -18,7 +18,7 @@ export const NOTICE_TIMEOUT_MS = 120_000;
 const END_REASON_HELP = {
   busy: "They're on another call.",
   failed: 'Check your connection and try again.',
-  verificationFailed: "The other end's keys didn't match, so the call was stopped.",
+  verificationFailed: "The other end's keys didn't match.",
 };
 
 function selectCanPeerCall(state, peerNumber) {

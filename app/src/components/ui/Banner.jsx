@@ -6,6 +6,21 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 
+function BannerAction({ label, isLoading, onPress, style }) {
+  return (
+    <Touchable
+      label={label}
+      isDisabled={isLoading}
+      onPress={() => onPress()}
+      style={[styles.action, style]}
+    >
+      <AppText variant="captionStrong" color="accent" isCentered>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 /** @param {{ actions?: { label: string, onPress: () => void, isLoading?: boolean }[] }} props */
 export default function Banner({
   icon: Icon,
@@ -15,34 +30,29 @@ export default function Banner({
   actions = [],
   onDismiss,
 }) {
+  const hasInlineAction = actions.length === 1 && !message;
+
   return (
     <View style={styles.banner}>
       <View style={styles.summary}>
         {Icon && <Icon size={sizes.icon} color={toneColors[tone]} />}
-        <View style={styles.text}>
-          <AppText variant="captionStrong">{title}</AppText>
-          {Boolean(message) && (
-            <AppText variant="caption" color="textSecondary">
-              {message}
-            </AppText>
-          )}
+        <View style={styles.body}>
+          <View style={styles.text}>
+            <AppText variant="captionStrong">{title}</AppText>
+            {Boolean(message) && (
+              <AppText variant="caption" color="textSecondary">
+                {message}
+              </AppText>
+            )}
+          </View>
+          {hasInlineAction && <BannerAction {...actions[0]} />}
         </View>
         {onDismiss && <IconButton icon={X} label="Dismiss" variant="plain" onPress={onDismiss} />}
       </View>
-      {actions.length > 0 && (
+      {actions.length > 0 && !hasInlineAction && (
         <View style={styles.actions}>
-          {actions.map(({ label, isLoading, onPress }) => (
-            <Touchable
-              key={label}
-              label={label}
-              isDisabled={isLoading}
-              onPress={() => onPress()}
-              style={styles.action}
-            >
-              <AppText variant="captionStrong" color="accent" isCentered>
-                {label}
-              </AppText>
-            </Touchable>
+          {actions.map((action) => (
+            <BannerAction key={action.label} {...action} style={styles.rowAction} />
           ))}
         </View>
       )}
@@ -60,21 +70,25 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  text: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.sm },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  text: { maxWidth: '100%', paddingVertical: spacing.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  action: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-  },
+  action: { maxWidth: '100%', justifyContent: 'center' },
+  rowAction: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { colors, radii, spacing, toneColors } from '../../theme/tokens';
+import { applyOpacity, colors, radii, spacing, toneColors } from '../../theme/tokens';
 import AppText from './AppText';
 import Bars from './Bars';
 import Button from './Button';
@@ -21,7 +21,11 @@ export default function EmptyState({ icon: Icon, tone = 'neutral', title, messag
           {Icon ? (
             <Icon size={discSize * 0.38} strokeWidth={1.5} color={toneColors[tone]} />
           ) : (
-            <Bars size={discSize * 0.45} heights={IDLE_BAR_HEIGHTS} color={colors.track} />
+            <Bars
+              size={discSize * 0.45}
+              heights={IDLE_BAR_HEIGHTS}
+              color={applyOpacity(colors.textSecondary, 0.4)}
+            />
           )}
         </View>
       </Rings>

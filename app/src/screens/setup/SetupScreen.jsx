@@ -70,6 +70,6 @@ export default function SetupScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
+  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingVertical: spacing.lg },
   logo: { alignItems: 'center', marginBottom: spacing.sm },
 });

@@ -1,0 +1,27 @@
+import { separateDigits } from '@fiveline/client/presentation/numberText.js';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+/** Of several controls that match `label` (text or RegExp), resolves the one drawn on top. */
+export async function findControl(label) {
+  const spokenLabel = typeof label === 'string' ? separateDigits(label) : label;
+  return (await screen.findAllByLabelText(spokenLabel)).at(-1);
+}
+
+export async function pressControl(label) {
+  const control = await findControl(label);
+  // The handler's promise is not returned: it can stay pending until a later press.
+  await act(async () => {
+    fireEvent.press(control);
+  });
+}
+
+/** Call it before rendering. Returns a function that presses Android's back button. */
+export function spyOnBackButton() {
+  const handlers = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((eventName, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  return () => act(async () => [...handlers].reverse().some((handler) => handler()));
+}
