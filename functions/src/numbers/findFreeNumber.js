@@ -37,7 +37,7 @@ function splitRange({ start, size }, subrangeSize) {
   }));
 }
 
-async function countFreeNumbers(db, { start, size }) {
+export async function countFreeNumbers(db, { start, size }) {
   const aggregate = await db
     .collection(COLLECTIONS.numbers)
     .where(FieldPath.documentId(), '>=', String(start))
@@ -59,7 +59,7 @@ function selectWeightedIndex(weights) {
  * Descends into ever smaller ranges, each selected in proportion to its free numbers. A count costs
  * one read per 1,000 records, so the search costs at most 210 reads.
  */
-export async function searchForFreeNumber(db) {
+async function searchForFreeNumber(db) {
   const pool = { start: MIN_NUMBER, size: MAX_NUMBER - MIN_NUMBER + 1 };
   let range = pool;
   for (const subrangeSize of RANGE_SIZES) {

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { createBase64, createRegistration } from '../../test/fixtures.js';
 import { decodeAuth, setUpServer } from '../../test/setUpServer.js';
+import { countFreeNumbers } from './findFreeNumber.js';
 
 const server = setUpServer('demo-sessions');
 const client = server.createClient();
@@ -90,6 +91,15 @@ describe('registerDevice', () => {
       registrationId: 'concurrent',
     });
   });
+});
+
+test('countFreeNumbers counts both ends of its range, and released numbers as taken', async () => {
+  const numbers = [19_999, 20_000, 20_099, 20_100];
+  await server.seedDocuments(
+    numbers.map((number) => [`numbers/${number}`, { status: 'released' }]),
+  );
+
+  expect(await countFreeNumbers(server.db, { start: 20_000, size: 100 })).toBe(98);
 });
 
 describe('refreshSession', () => {
