@@ -109,6 +109,11 @@ describe('one call from the website', () => {
     await expect.poll(phone.getOpenMicrophoneCount).toBe(0);
   });
 
+  // On loopback a request beats the unload even without it, so the tab-close tests cannot tell.
+  test('sent endCall with keepalive', async () => {
+    await expect.poll(activity.getKeepaliveUrls).toContainEqual(expect.stringMatching(/endCall$/));
+  });
+
   test('has no accessibility violation once ended', async () => {
     expect(await findAccessibilityViolations(website)).toEqual([]);
   });
@@ -161,7 +166,7 @@ describe('closing the tab', () => {
 
   test('cancels a call whose caller has not signed in yet', async ({ openWebsite }) => {
     const [website, number] = await Promise.all([openWebsite(), registerOfflineCallee()]);
-    // A Playwright route would also intercept, and so drop, the request of the closing tab.
+    // A Playwright route would put every request of the closing tab behind interception.
     await website.page.evaluate(() => {
       const pageFetch = window.fetch;
       window.fetch = (url, options) =>

@@ -4,12 +4,22 @@ import axe from 'axe-core';
 
 /** Call before `launch`. Returns collections that fill as the page runs. */
 export async function recordBrowserActivity({ page }) {
-  const activity = { origins: new Set(), policyViolations: [] };
+  const activity = {
+    origins: new Set(),
+    policyViolations: [],
+    getKeepaliveUrls: () => page.evaluate(() => window.keepaliveUrls),
+  };
   page.on('request', (request) => activity.origins.add(new URL(request.url()).origin));
   await page.exposeFunction('reportPolicyViolation', (violation) =>
     activity.policyViolations.push(violation),
   );
   await page.addInitScript(() => {
+    const browserFetch = window.fetch;
+    window.keepaliveUrls = [];
+    window.fetch = (url, options) => {
+      if (options?.keepalive) window.keepaliveUrls.push(url);
+      return browserFetch(url, options);
+    };
     document.addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI }) =>
       window.reportPolicyViolation(`${effectiveDirective} ${blockedURI}`),
     );

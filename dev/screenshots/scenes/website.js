@@ -40,6 +40,7 @@ export const scenes = {
     const [phone, first, second] = await Promise.all([openPhone(), openWebsite(), openWebsite()]);
     await first.call(phone.number);
     await phone.tap('Accept');
+    await first.waitForText('Connected');
     await second.call(phone.number);
     await second.waitForText('Busy');
     await capture(second, 'busy');

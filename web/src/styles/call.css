@@ -18,7 +18,8 @@
 
 .call-avatar {
   position: relative;
-  margin-block: calc(var(--ring-gap) * 2 + var(--section-gap)) calc(var(--ring-gap) * 2 + 4px);
+  margin-block: calc(var(--ring-gap) * 2 + var(--section-gap))
+    calc(var(--ring-gap) * 2 + var(--section-gap) / 2);
 }
 
 .call-avatar::before,
@@ -46,7 +47,7 @@
 
 @keyframes pulse {
   to {
-    opacity: 0.3;
+    opacity: 0.5;
     scale: 0.92;
   }
 }
@@ -132,6 +133,18 @@
   flex-direction: column;
   justify-content: end;
   gap: 4px;
+  /* When the peer hangs up first, a tap aimed at End must not land on Call again. */
+  animation: ignore-pointer 800ms step-end !important;
+}
+
+@keyframes ignore-pointer {
+  from {
+    pointer-events: none;
+  }
+
+  to {
+    pointer-events: none;
+  }
 }
 
 .call-controls {
