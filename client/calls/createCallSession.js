@@ -72,8 +72,20 @@ export function createCallSession(dependencies, { initialCall, closeRoom, onChan
 
   function openTransports(handshake, iceServers) {
     const { role } = handshake;
+    const createLink = () =>
+      createPeerLink(webRtc, {
+        role,
+        iceServers,
+        getMicrophone: () => microphone,
+        sendServerSignal: room.sendSignal,
+        onEvent: dispatchEvent,
+        onError: handleError,
+      });
+
     room = joinRoom(dependencies, handshake, {
       onKeys({ signalKeys, verificationCode }) {
+        // Creating a peer connection blocks the thread, so the callee rings first.
+        link ??= createLink();
         const context = { roomId: call.roomId, role, transport: 'dataChannel', signalKeys };
         link.setDataChannelCodec(createSignalCodec(sodium, context));
         dispatchEvent({ type: 'keysDerived', verificationCode });
@@ -86,14 +98,8 @@ export function createCallSession(dependencies, { initialCall, closeRoom, onChan
       },
       onError: handleError,
     });
-    link = createPeerLink(webRtc, {
-      role,
-      iceServers,
-      getMicrophone: () => microphone,
-      sendServerSignal: room.sendSignal,
-      onEvent: dispatchEvent,
-      onError: handleError,
-    });
+    // The caller gathers while it waits, so that its key, offer and candidates share one write.
+    if (role === 'caller') link = createLink();
   }
 
   function attachMicrophone(stream) {
@@ -133,7 +139,7 @@ export function createCallSession(dependencies, { initialCall, closeRoom, onChan
         return;
       }
       attachMicrophone(stream);
-      link.startAudio();
+      link?.startAudio();
       room.markAccepted();
       dispatchEvent({ type: 'accepted' });
     },

@@ -199,6 +199,7 @@ describe('checkForCall', () => {
     calleeApp.startListening();
 
     expect(await check).toBe(true);
+    await flushPendingWork();
     expect(calleeApp.webRtc.peerConnections).toHaveLength(1);
   });
 

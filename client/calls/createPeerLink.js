@@ -21,7 +21,6 @@ export function createPeerLink(webRtc, options) {
     iceServers: iceServers.map((server) => ({ ...server })),
     iceTransportPolicy: 'relay',
     bundlePolicy: 'max-bundle',
-    iceCandidatePoolSize: 1,
   });
   const dataChannel = connection.createDataChannel('signals', { negotiated: true, id: 0 });
   let codec = null;
