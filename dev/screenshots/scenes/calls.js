@@ -80,8 +80,8 @@ export const scenes = {
     await setCall(phone, { isReconnecting: true, isMuted: true });
     await capture(phone, 'reconnecting-muted-headset');
 
-    await dispatchAction(phone, 'keys/keyObserved', { number: '73059', publicKey: 'earlier key' });
-    await setCall(phone, { direction: 'incoming', state: 'ringing' });
+    await dispatchAction(phone, 'keys/keyObserved', { number: '19406', publicKey: 'earlier key' });
+    await setCall(phone, { peerNumber: '19406', direction: 'incoming', state: 'ringing' });
     await capture(phone, 'incoming-key-changed');
   },
 

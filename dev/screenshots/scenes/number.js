@@ -37,9 +37,10 @@ export const scenes = {
     await phone.tap('Home');
     await phone.waitForText('Do not disturb is on');
     await phone.controls.setPermission('notifications', 'denied');
-    await phone.controls.setAppState('background');
+    await phone.controls.setAppState('inactive');
     await capture(phone, 'app-switcher');
 
+    await phone.controls.setAppState('background');
     await phone.controls.setAppState('active');
     await phone.controls.setOnline(false);
     await phone.waitForText('Notifications are off');

@@ -14,7 +14,7 @@ function BannerAction({ label, isLoading, onPress, style }) {
       onPress={() => onPress()}
       style={[styles.action, style]}
     >
-      <AppText variant="captionStrong" color="accent" isCentered>
+      <AppText variant="captionStrong" color="accent">
         {label}
       </AppText>
     </Touchable>
@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   action: { maxWidth: '100%', justifyContent: 'center' },
-  rowAction: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  rowAction: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
 });

@@ -1,10 +1,10 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   FadeIn,
   FadeOut,
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
@@ -15,6 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { applyOpacity, colors, durationsMs, radii, spacing } from '../../theme/tokens';
+import TouchGuard from './TouchGuard';
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
@@ -22,19 +23,24 @@ const CLOSE_VELOCITY = 800;
 /** Closes on a tap outside, a downward drag, Android's back button and VoiceOver's escape. */
 export default function BottomSheet({ onClose, children }) {
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const offsetY = useSharedValue(useWindowDimensions().height);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useBackButton(onClose);
 
+  // A transform, unlike an `entering` animation, holds while the keyboard changes the layout.
+  useEffect(() => {
+    offsetY.set(withTiming(0, { duration: durationsMs.standard }));
+  }, [offsetY]);
+
   const dragGesture = Gesture.Pan()
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(translationY, 0)))
+    .onUpdate(({ translationY }) => offsetY.set(Math.max(translationY, 0)))
     .onEnd(({ translationY, velocityY }) => {
       if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) scheduleOnRN(onClose);
-      else dragOffset.set(withTiming(0, { duration: durationsMs.quick }));
+      else offsetY.set(withTiming(0, { duration: durationsMs.quick }));
     });
 
   return (
-    <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View role="dialog" onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <Animated.View
         entering={FadeIn.duration(durationsMs.standard)}
         exiting={FadeOut.duration(durationsMs.quick)}
@@ -51,12 +57,8 @@ export default function BottomSheet({ onClose, children }) {
           onPress={onClose}
           style={[styles.backdrop, { minHeight: insets.top + spacing.xl }]}
         />
-        <Animated.View
-          entering={SlideInDown.duration(durationsMs.standard)}
-          exiting={SlideOutDown.duration(durationsMs.quick)}
-          style={styles.shrinkable}
-        >
-          <Animated.View style={[styles.sheet, styles.shrinkable, dragStyle]}>
+        <Animated.View exiting={SlideOutDown.duration(durationsMs.quick)} style={styles.shrinkable}>
+          <Animated.View style={[styles.sheet, styles.shrinkable, offsetStyle]}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.handleArea}>
                 <View style={styles.handle} />
@@ -76,6 +78,7 @@ export default function BottomSheet({ onClose, children }) {
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
+      <TouchGuard />
     </View>
   );
 }

@@ -68,7 +68,10 @@ export default function ToastHost() {
       type="custom"
       config={TOAST_CONFIG}
       topOffset={insets.top + spacing.sm}
-      animationConfig={{ type: 'timing', duration }}
+      animationConfig={{
+        enter: { type: 'timing', duration },
+        exit: { type: 'timing', duration: 0 },
+      }}
     />
   );
 }

@@ -22,12 +22,25 @@ function CallSwitch({ isOn, ...buttonProps }) {
   );
 }
 
+function AudioRouteControl(buttonProps) {
+  const audioRoute = useSelector(selectAudioRoute);
+
+  return audioRoute === 'headset' ? (
+    <RoundButton
+      icon={Headphones}
+      label="Headset"
+      hint="Switches to the speaker"
+      {...buttonProps}
+    />
+  ) : (
+    <CallSwitch icon={Volume2} label="Speaker" isOn={audioRoute === 'speaker'} {...buttonProps} />
+  );
+}
+
 /** An outgoing call, or an incoming one once accepted, up to and including its end. */
 export default function ActiveCallScreen({ call }) {
   const dispatch = useDispatch();
-  const audioRoute = useSelector(selectAudioRoute);
   const isEnded = call.state === 'ended';
-  const isOnHeadset = audioRoute === 'headset';
   const minimizeCall = () => dispatch(callMinimized());
   useBackButton(minimizeCall);
 
@@ -44,14 +57,7 @@ export default function ActiveCallScreen({ call }) {
             isDisabled={isEnded}
             onPress={() => dispatch(toggleMute())}
           />
-          <CallSwitch
-            icon={isOnHeadset ? Headphones : Volume2}
-            label="Speaker"
-            hint={isOnHeadset ? 'The call is on your headset' : undefined}
-            isOn={audioRoute === 'speaker'}
-            isDisabled={isEnded}
-            onPress={() => dispatch(toggleSpeaker())}
-          />
+          <AudioRouteControl isDisabled={isEnded} onPress={() => dispatch(toggleSpeaker())} />
           <RoundButton
             icon={PhoneOff}
             label="End"

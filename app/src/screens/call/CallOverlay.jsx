@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import TouchGuard from '../../components/ui/TouchGuard';
 import { useSheet } from '../../hooks/useSheet';
 import { selectCall, selectIsRinging } from '../../store/call/callSlice';
 import ActiveCallScreen from './ActiveCallScreen';
@@ -20,8 +21,9 @@ export default function CallOverlay() {
 
   const CallScreen = isRinging ? IncomingCallScreen : ActiveCallScreen;
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <CallScreen key={call.roomId} call={call} />
+    <View key={`${call.roomId}:${isRinging}`} style={StyleSheet.absoluteFill}>
+      <CallScreen call={call} />
+      <TouchGuard />
     </View>
   );
 }

@@ -183,7 +183,7 @@ describe('a connected call', () => {
 
     await act(async () => phone.controls.setHeadsetConnected(true));
 
-    expect(screen.getByHintText('The call is on your headset')).toBeOnTheScreen();
+    expect(await findControl('Headset')).toBeOnTheScreen();
   });
 
   test('announces that it is reconnecting', async () => {

@@ -54,7 +54,7 @@ export default function DialPadScreen({ navigation }) {
     >
       <View style={styles.display}>
         <DialDisplay digits={digits} />
-        <DialStatus error={error} />
+        <DialStatus error={error} isEmpty={digits === ''} />
       </View>
       <View style={styles.controls}>
         <Keypad

@@ -8,26 +8,35 @@ import ErrorText from '../../components/ui/ErrorText';
 import { selectIsOnline } from '../../store/device/deviceSlice';
 import { colors, sizes, spacing } from '../../theme/tokens';
 
-function StatusText({ error }) {
+function StatusText({ error, isEmpty }) {
   const isOnline = useSelector(selectIsOnline);
 
   if (error?.text) return <ErrorText isCentered>{error.text}</ErrorText>;
-  if (isOnline) return error && <CallErrorText error={error} />;
+  if (!isOnline) {
+    return (
+      <View style={styles.offline}>
+        <WifiOff size={sizes.iconSmall} color={colors.warning} />
+        <AppText variant="captionStrong" color="warning">
+          No connection
+        </AppText>
+      </View>
+    );
+  }
+  if (error) return <CallErrorText error={error} />;
   return (
-    <View style={styles.offline}>
-      <WifiOff size={sizes.iconSmall} color={colors.warning} />
-      <AppText variant="captionStrong" color="warning">
-        No connection
+    isEmpty && (
+      <AppText variant="caption" color="textSecondary" isCentered>
+        Enter a 5-digit number
       </AppText>
-    </View>
+    )
   );
 }
 
 /** The line under the digits. It keeps its height while empty, so that the keys do not move. */
-export default function DialStatus({ error }) {
+export default function DialStatus({ error, isEmpty }) {
   return (
     <View style={styles.status}>
-      <StatusText error={error} />
+      <StatusText error={error} isEmpty={isEmpty} />
     </View>
   );
 }

@@ -26,7 +26,7 @@ export default function HomeNotices() {
 
   return (
     <>
-      <OfflineBanner message="Calls and messages resume once you're back online." />
+      <OfflineBanner message="Calls can't reach you right now." />
       {notificationPermission !== null && notificationPermission !== 'granted' && (
         <Banner
           icon={BellOff}

@@ -17,7 +17,7 @@ import { selectPhonebookEntries } from '../../store/phonebook/phonebookSlice';
 import { maxFontScales, sizes, spacing } from '../../theme/tokens';
 import HomeNotices from './HomeNotices';
 import OwnNumberCard from './OwnNumberCard';
-import WebsiteCard from './WebsiteCard';
+import WebsiteRow from './WebsiteRow';
 
 function HomeHeader() {
   return (
@@ -68,8 +68,8 @@ export default function HomeScreen({ navigation }) {
           hasChevron
           onPress={() => navigation.navigate('Phonebook')}
         />
+        <WebsiteRow />
       </Card>
-      <WebsiteCard />
     </Screen>
   );
 }

@@ -3,36 +3,31 @@ import Globe from 'lucide-react-native/icons/globe';
 import GlobeOff from 'lucide-react-native/icons/globe-off';
 import { useSelector } from 'react-redux';
 
-import Card from '../../components/ui/Card';
 import IconButton from '../../components/ui/IconButton';
 import ListRow from '../../components/ui/ListRow';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useServices } from '../../hooks/useServices';
 import { selectNumberState } from '../../store/identity/identitySlice';
 
-export default function WebsiteCard() {
+export default function WebsiteRow() {
   const { websiteAddress } = useServices().config;
   const allowsWebCallers = useSelector(selectNumberState)?.allowsWebCallers ?? true;
   const copyAddress = useCopyText('Address copied');
 
   return (
-    <Card>
-      <ListRow
-        icon={allowsWebCallers ? Globe : GlobeOff}
-        tone={allowsWebCallers ? 'accent' : 'neutral'}
-        title={websiteAddress.replace(/^https?:\/\/|\/$/g, '')}
-        subtitle={
-          allowsWebCallers ? 'Where people without the app can call you' : 'Web callers are off'
-        }
-        trailing={
-          <IconButton
-            icon={Copy}
-            label="Copy the website's address"
-            variant="plain"
-            onPress={() => copyAddress(websiteAddress)}
-          />
-        }
-      />
-    </Card>
+    <ListRow
+      icon={allowsWebCallers ? Globe : GlobeOff}
+      tone={allowsWebCallers ? 'accent' : 'neutral'}
+      title={websiteAddress.replace(/^https?:\/\/|\/$/g, '')}
+      subtitle={allowsWebCallers ? 'For callers without the app' : 'Web callers are off'}
+      trailing={
+        <IconButton
+          icon={Copy}
+          label="Copy the website's address"
+          variant="plain"
+          onPress={() => copyAddress(websiteAddress)}
+        />
+      }
+    />
   );
 }
