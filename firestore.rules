@@ -95,9 +95,7 @@ service cloud.firestore {
             : request.resource.data.acceptedAt == previousAcceptedAt;
         }
 
-        // A listener sees the deletion at the end of a call as an absent document, not as an error.
-        allow get: if isSignedIn()
-          && (isRoomOpen() ? isParticipant(getRoom()) : resource == null);
+        allow read: if isSignedIn() && isRoomOpen() && isParticipant(getRoom());
 
         allow create: if isOwner()
           && isValidParticipant(request.resource.data)

@@ -29,7 +29,7 @@ export function joinRoom({ backend, sodium }, handshake, handlers) {
   let tombstoneTimerId = null;
   let hasLeft = false;
 
-  // A write that crosses the end of the room is denied, and the denial can arrive before the
+  // Ending a room revokes access to its participant documents. That denial can arrive before the
   // tombstone, which holds the reason.
   function handleParticipantError(error) {
     if (hasLeft) return;

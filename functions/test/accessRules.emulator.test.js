@@ -56,10 +56,10 @@ test.each([
   [`calls/${WEB_ROOM_ID}`, ['owner', 'webCaller']],
   [`calls/${WEB_ROOM_ID}/participants/callee`, ['owner', 'webCaller']],
   ['calls/ended', SIGNED_IN_REQUESTERS],
-  ['calls/ended/participants/caller', SIGNED_IN_REQUESTERS],
+  ['calls/ended/participants/caller', []],
   ['calls/ended/participants/callee', []],
   ['calls/absent', SIGNED_IN_REQUESTERS],
-  ['calls/absent/participants/callee', SIGNED_IN_REQUESTERS],
+  ['calls/absent/participants/callee', []],
   ...PRIVATE_PATHS.map((path) => [path, []]),
 ])('lets %s be read by exactly %j', async (path, expectedRequesters) => {
   const requesters = await listAllowed((client) => getDoc(doc(client, path)));
@@ -91,7 +91,9 @@ test.each([
   ['imageBlobs', []],
   ['incomingCalls', []],
   ['calls', []],
-  [`calls/${ROOM_ID}/participants`, []],
+  [`calls/${ROOM_ID}/participants`, ['owner', 'otherParty']],
+  [`calls/${WEB_ROOM_ID}/participants`, ['owner', 'webCaller']],
+  ['calls/ended/participants', []],
 ])('lets all of %s be listed by exactly %j', async (path, expectedRequesters) => {
   const requesters = await listAllowed((client) => getDocs(collection(client, path)));
 
