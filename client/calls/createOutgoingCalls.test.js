@@ -130,6 +130,20 @@ describe('placeCall', () => {
     expect(new Set(calleeApp.callHistory.map((call) => call.roomId)).size).toBe(1);
   });
 
+  test('ends the room if the retry of a lost response is refused', async ({
+    network,
+    callerApp,
+    calleeApp,
+  }) => {
+    dropNextResponse(callerApp.backend, 'startCall', 'server-error');
+    callerApp.backend.startCall.mockRejectedValueOnce(new FivelineError('rate-limited', 'Refused'));
+
+    await expect(callerApp.dialPhone(calleeApp)).rejects.toMatchObject({ code: 'rate-limited' });
+    await flushPendingWork();
+
+    expect(getOpenDocumentPaths(network)).toEqual([]);
+  });
+
   test('ends the room after startCall times out', async ({ network, callerApp, calleeApp }) => {
     dropNextResponse(callerApp.backend, 'startCall', 'timeout');
 

@@ -17,6 +17,10 @@ import {
 
 const SHORT_CUT_MS = 5_000;
 
+function getRemoteIceGeneration({ webRtc }) {
+  return Number(/ice-ufrag:\d+g(\d+)/.exec(webRtc.peerConnections[0].remoteDescription.sdp)[1]);
+}
+
 async function restoreNetwork(phone) {
   phone.setOnline(true);
   phone.engine.handleNetworkChange();
@@ -118,6 +122,19 @@ test('an ICE restart can overtake the offer of audio', async ({ callerApp, calle
   await flushPendingWork();
 
   expectConnected(callerApp, calleeApp);
+  expect(getRemoteIceGeneration(callerApp)).toBe(1);
+});
+
+test.for([
+  ['a dropped connection', ({ webRtc }) => webRtc.setOnline(false)],
+  ["a change of the caller's network", ({ engine }) => engine.handleNetworkChange()],
+])('%s restarts ICE at once', async ([, disturbCaller], { callerApp, calleeApp }) => {
+  await connectCall(callerApp, calleeApp);
+
+  disturbCaller(callerApp);
+  await flushPendingWork();
+
+  expect(getRemoteIceGeneration(callerApp)).toBe(1);
 });
 
 test('more ICE restarts than a document holds keep the call', async ({ callerApp, calleeApp }) => {

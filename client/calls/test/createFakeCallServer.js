@@ -135,8 +135,13 @@ export function createFakeCallServer({ getPublicKey }) {
       },
       subscribeToRoom: (roomId, onData) =>
         subscribe(() => documents.get(`calls/${roomId}`) ?? null, onData),
-      subscribeToParticipant: (roomId, role, onData) =>
-        subscribe(() => documents.get(getParticipantPath(roomId, role)) ?? null, onData),
+      subscribeToParticipant(roomId, role, onData, onError) {
+        const readData = () =>
+          isRoomOpen(roomId) && (documents.get(getParticipantPath(roomId, role)) ?? null);
+        return subscribe(readData, (data) =>
+          data === false ? onError(createError(ERROR_CODES.unauthenticated)) : onData(data),
+        );
+      },
       writeParticipant,
       writeAcceptedAt: (roomId) => writeParticipant(roomId, 'callee', { acceptedAt: Date.now() }),
 
