@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@fiveline/contract/limits.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Image, Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 
 import { dialPhone, waitForCallState } from '../../../test/calls';
+import { findControl, pressControl, spyOnBackButton } from '../../../test/controls';
 import {
   IMAGE,
   IMAGE_URI,
@@ -20,7 +21,7 @@ import { addPhonebookEntry } from '../../store/phonebook/phonebookThunks';
 const ROW_NAME = /^Message from 7 3 0 5 9/;
 const KEY_WARNING = "This number's key changed";
 
-let system, server, phone, peer, backHandlers;
+let system, server, phone, peer, pressBackButton;
 
 const runAct = (action) => act(async () => void (await action()));
 const getButton = (name) => screen.getByRole('button', { name });
@@ -29,9 +30,9 @@ const typeInto = (label, text) =>
   runAct(() => fireEvent.changeText(screen.getByLabelText(label), text));
 const getDraftText = () => screen.getByLabelText('Message').props.value;
 
-async function pressButton(name, { pressCount = 1 } = {}) {
-  const [button] = await screen.findAllByRole('button', { name });
-  await runAct(() => Array.from({ length: pressCount }, () => fireEvent.press(button)));
+async function pressControlTwice(label) {
+  const control = await findControl(label);
+  await runAct(() => [fireEvent.press(control), fireEvent.press(control)]);
 }
 
 function waitForEnvelopeCount(expectedCount) {
@@ -40,17 +41,13 @@ function waitForEnvelopeCount(expectedCount) {
 
 async function openMessage(content) {
   const header = await deliverMessage(peer, phone, content);
-  await pressButton(ROW_NAME);
+  await pressControl(ROW_NAME);
   await screen.findByText('Deleted for good when you leave');
   return header;
 }
 
 beforeEach(async () => {
-  backHandlers = [];
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((eventName, handler) => {
-    backHandlers.unshift(handler);
-    return { remove: () => (backHandlers = backHandlers.filter((other) => other !== handler)) };
-  });
+  pressBackButton = spyOnBackButton();
   system = await renderApp();
   ({ server, phone } = system);
   peer = await system.startPhone();
@@ -58,8 +55,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => jest.restoreAllMocks());
-
-const pressSystemBack = () => runAct(() => backHandlers.some((handler) => handler()));
 
 describe('the inbox', () => {
   test('shows the sender and the time, and no content', async () => {
@@ -79,7 +74,7 @@ describe('the inbox', () => {
     await deliverMessage(peer, phone);
     await runAct(() => phone.setOnline(false));
 
-    await pressButton(ROW_NAME);
+    await pressControl(ROW_NAME);
 
     expect(screen.getByText("Messages open once you're back online.")).toBeOnTheScreen();
     expect(phone.controls.getBiometricPrompts()).toEqual([]);
@@ -88,7 +83,7 @@ describe('the inbox', () => {
   test('authenticates once for a double tap', async () => {
     await deliverMessage(peer, phone);
 
-    await pressButton(ROW_NAME, { pressCount: 2 });
+    await pressControlTwice(ROW_NAME);
 
     expect(await screen.findByText(TEXT)).toBeOnTheScreen();
     expect(phone.controls.getBiometricPrompts()).toHaveLength(1);
@@ -101,7 +96,7 @@ describe('the inbox', () => {
     await deliverMessage(peer, phone);
     configurePhone(phone.controls);
 
-    await pressButton(ROW_NAME);
+    await pressControl(ROW_NAME);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByText(TEXT)).toBeNull();
@@ -120,10 +115,10 @@ describe('the inbox', () => {
 
   test('deletes a message without authenticating', async () => {
     await deliverMessage(peer, phone);
-    await pressButton(/^Options for the message/);
-    await pressButton('Delete without opening');
+    await pressControl(/^Options for the message/);
+    await pressControl('Delete without opening');
 
-    await pressButton('Delete', { pressCount: 2 });
+    await pressControlTwice('Delete');
 
     await waitForEnvelopeCount(0);
     expect(screen.getByText('No messages')).toBeOnTheScreen();
@@ -133,11 +128,11 @@ describe('the inbox', () => {
   test('offers to delete what a blocked sender has sent', async () => {
     await deliverMessage(peer, phone);
     await deliverMessage(peer, phone);
-    await pressButton(/^Options for the message/);
-    await pressButton('Block');
-    await pressButton('Block');
+    await pressControl(/^Options for the message/);
+    await pressControl('Block');
+    await pressControl('Block');
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     await waitForEnvelopeCount(0);
     expect(server.numbers.get(phone.number).blockIds.size).toBe(1);
@@ -179,15 +174,15 @@ describe('Message view', () => {
     await openMessage();
     expect(phone.controls.isCaptureBlocked()).toBe(true);
 
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(phone.controls.isCaptureBlocked()).toBe(false);
   });
 
   test.each([
-    ['Back', () => pressButton('Back')],
-    ["the system's back action", pressSystemBack],
-    ['Reply', () => pressButton('Reply')],
+    ['Back', () => pressControl('Back')],
+    ["the system's back action", () => pressBackButton()],
+    ['Reply', () => pressControl('Reply')],
     ['the background', () => setAppState('background')],
   ])('destroys the message on leaving by %s', async (description, leaveMessage) => {
     await openMessage();
@@ -212,7 +207,7 @@ describe('Message view', () => {
     await deliverMessage(peer, phone);
     let resolvePrompt;
     phone.controls.setBiometricResult(new Promise((resolve) => (resolvePrompt = resolve)));
-    await pressButton(ROW_NAME);
+    await pressControl(ROW_NAME);
     await setAppState('background');
 
     await runAct(() => resolvePrompt('success'));
@@ -261,19 +256,19 @@ describe('Message view', () => {
 
   test('keeps the message while keys are compared', async () => {
     await openMessage();
-    await pressButton('Options');
+    await pressControl('Options');
 
-    await pressButton('Compare keys');
-    await pressButton('Back');
+    await pressControl('Compare keys');
+    await pressControl('Back');
 
     expect(screen.getByText(TEXT)).toBeOnTheScreen();
   });
 
   test('closes the full-screen image and keeps the message', async () => {
     await openMessage({ image: IMAGE });
-    await pressButton('View image full screen');
+    await pressControl('View image full screen');
 
-    await (Platform.OS === 'android' ? pressSystemBack() : pressButton('Close image'));
+    await (Platform.OS === 'android' ? pressBackButton() : pressControl('Close image'));
 
     expect(screen.queryByLabelText('Image in the message')).toBeNull();
     expect(screen.getByText(TEXT)).toBeOnTheScreen();
@@ -282,7 +277,7 @@ describe('Message view', () => {
   test('stays locked when the user leaves the app during the download', async () => {
     await deliverMessage(peer, phone, { image: IMAGE });
     const resumeDownload = phone.network.pauseNext('getImage');
-    await pressButton(ROW_NAME);
+    await pressControl(ROW_NAME);
 
     await setAppState('background');
     await runAct(resumeDownload);
@@ -295,9 +290,9 @@ describe('Message view', () => {
   test('authenticates again to retry a failed download', async () => {
     await deliverMessage(peer, phone, { image: IMAGE });
     phone.network.failNext('getImage');
-    await pressButton(ROW_NAME);
+    await pressControl(ROW_NAME);
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText(TEXT)).toBeOnTheScreen();
     expect(phone.controls.getBiometricPrompts()).toHaveLength(2);
@@ -306,10 +301,10 @@ describe('Message view', () => {
   test('deletes a message that cannot be decrypted', async () => {
     const { id } = await deliverMessage(peer, phone);
     server.envelopes.get(id).nonce = 'A'.repeat(32);
-    await pressButton(ROW_NAME);
+    await pressControl(ROW_NAME);
     await screen.findByText("Can't decrypt this message");
 
-    await pressButton('Delete message', { pressCount: 2 });
+    await pressControlTwice('Delete message');
 
     await waitForEnvelopeCount(0);
     expect(screen.getByText('No messages')).toBeOnTheScreen();
@@ -318,10 +313,10 @@ describe('Message view', () => {
   test("warns before a reply goes to the number's next holder", async () => {
     await openMessage();
     await replaceHolder(system, peer);
-    await pressButton('Reply');
+    await pressControl('Reply');
     await typeInto('Message', 'Six works');
 
-    await pressButton('Send');
+    await pressControl('Send');
 
     expect(await screen.findByText('Trust new key and continue')).toBeOnTheScreen();
     await waitForEnvelopeCount(0);
@@ -330,18 +325,18 @@ describe('Message view', () => {
 
 describe('Compose', () => {
   beforeEach(async () => {
-    await pressButton('New message');
+    await pressControl('New message');
     await typeInto('To', peer.number);
     await typeInto('Message', TEXT);
   });
 
   async function attachImage(image = IMAGE) {
     phone.controls.setNextImage(image);
-    await pressButton('Choose a photo');
+    await pressControl('Choose a photo');
   }
 
   test('sends once for a double tap, and closes', async () => {
-    await pressButton('Send', { pressCount: 2 });
+    await pressControlTwice('Send');
 
     expect(await screen.findByText('No messages')).toBeOnTheScreen();
     expect(phone.network.getRequests('sendMessage')).toHaveLength(1);
@@ -350,7 +345,7 @@ describe('Compose', () => {
   test('looks up the key before Send, and not again', async () => {
     expect(phone.network.getRequests('checkNumber')).toHaveLength(1);
 
-    await pressButton('Send');
+    await pressControl('Send');
 
     await waitForEnvelopeCount(1);
     expect(phone.network.getRequests('checkNumber')).toHaveLength(1);
@@ -360,24 +355,32 @@ describe('Compose', () => {
     await typeInto('Message', '');
     await attachImage();
 
-    await pressButton('Send');
+    await pressControl('Send');
 
     expect(server.images.size).toBe(1);
   });
 
   test('sends no image after it is removed', async () => {
     await attachImage();
-    await pressButton('Remove image');
+    await pressControl('Remove image');
 
-    await pressButton('Send');
+    await pressControl('Send');
 
     expect([...server.envelopes.values()]).toMatchObject([{ imageRef: null }]);
+  });
+
+  test('shows the attached image full screen', async () => {
+    await attachImage();
+
+    await pressControl('View image full screen');
+
+    expect(screen.getByLabelText('Image in the message').props.source).toEqual({ uri: IMAGE_URI });
   });
 
   test('sends 2,000 emoji', async () => {
     await typeInto('Message', '🌅'.repeat(2_000));
 
-    await pressButton('Send');
+    await pressControl('Send');
 
     await waitForEnvelopeCount(1);
   });
@@ -403,7 +406,7 @@ describe('Compose', () => {
   ])('answers the recipient %s with "%s"', async (number, expectedText) => {
     await typeInto('To', number);
 
-    await pressButton('Send');
+    await pressControl('Send');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -415,7 +418,7 @@ describe('Compose', () => {
   ])('keeps the draft and explains the failure %s', async (code, expectedText) => {
     phone.network.failNext('sendMessage', code, { retryAfterSeconds: 600 });
 
-    await pressButton('Send');
+    await pressControl('Send');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(getDraftText()).toBe(TEXT);
@@ -424,9 +427,9 @@ describe('Compose', () => {
   test('delivers once when Send is pressed again after a lost response', async () => {
     await attachImage();
     phone.network.dropNextResponse('sendMessage');
-    await pressButton('Send');
+    await pressControl('Send');
 
-    await pressButton('Send');
+    await pressControl('Send');
 
     expect(await screen.findByText('Message sent')).toBeOnTheScreen();
     expect(server.envelopes.size).toBe(1);
@@ -457,7 +460,7 @@ describe('Compose', () => {
   test('disables the camera and says why once it is denied', async () => {
     phone.controls.setPermissionPromptAnswer('camera', 'denied');
 
-    await pressButton('Take a photo');
+    await pressControl('Take a photo');
 
     expect(getButton('Take a photo')).toBeDisabled();
     expect(screen.getByText(/Camera access is off/)).toBeOnTheScreen();
@@ -465,7 +468,7 @@ describe('Compose', () => {
 
   test('enables the camera on return from Settings', async () => {
     phone.controls.setPermissionPromptAnswer('camera', 'denied');
-    await pressButton('Take a photo');
+    await pressControl('Take a photo');
     await setAppState('background');
 
     phone.controls.setPermission('camera', 'granted');
@@ -476,9 +479,9 @@ describe('Compose', () => {
 
   test('takes the recipient from the phonebook', async () => {
     await runAct(() => phone.store.dispatch(addPhonebookEntry('86235')));
-    await pressButton('Choose from phonebook');
+    await pressControl('Choose from phonebook');
 
-    await pressButton('8 6 2 3 5');
+    await pressControl('86235');
 
     expect(screen.getByLabelText('To').props.value).toBe('86235');
   });
@@ -486,29 +489,29 @@ describe('Compose', () => {
   test('sends to a changed key once the user trusts it', async () => {
     await deliverMessage(peer, phone);
     const { publicKey } = (await replaceHolder(system, peer)).select(selectIdentity);
-    await pressButton('Send');
+    await pressControl('Send');
 
-    await pressButton('Trust new key and continue');
+    await pressControl('Trust new key and continue');
 
     await waitForEnvelopeCount(2);
     expect(phone.network.getRequests('sendMessage').at(-1).recipientPublicKey).toBe(publicKey);
   });
 
   test.each([
-    ['Close', () => pressButton('Close', { pressCount: 2 })],
-    ["the system's back action", pressSystemBack],
+    ['Close', () => pressControlTwice('Close')],
+    ["the system's back action", () => pressBackButton()],
   ])('asks before %s discards the draft', async (description, leaveCompose) => {
     await leaveCompose();
 
-    await pressButton('Keep writing');
+    await pressControl('Keep writing');
 
     expect(getDraftText()).toBe(TEXT);
   });
 
   test('closes when the user confirms discarding', async () => {
-    await pressButton('Close');
+    await pressControl('Close');
 
-    await pressButton('Discard', { pressCount: 2 });
+    await pressControlTwice('Discard');
 
     expect(screen.getByText('No messages')).toBeOnTheScreen();
   });

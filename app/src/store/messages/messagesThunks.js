@@ -1,7 +1,7 @@
 import { logError } from '@fiveline/client/logError.js';
 
 import { selectHasNumber, sessionInterrupted } from '../identity/identitySlice';
-import { keyObserved, selectPinnedKey } from '../keys/keysSlice';
+import { keysObserved, selectPinnedKey } from '../keys/keysSlice';
 import {
   headersReceived,
   inboxClockUpdated,
@@ -16,12 +16,11 @@ import {
 /** Oldest first, because the first key that is observed for a number becomes its pin. */
 const observeSenderKeys = (headers) => (dispatch) => {
   const sortedHeaders = [...headers].sort((first, second) => first.sentAt - second.sentAt);
-  for (const { from, senderPublicKey, pinnedPublicKey = senderPublicKey } of sortedHeaders) {
-    if (pinnedPublicKey !== senderPublicKey) {
-      dispatch(keyObserved({ number: from, publicKey: pinnedPublicKey }));
-    }
-    dispatch(keyObserved({ number: from, publicKey: senderPublicKey }));
-  }
+  const keys = sortedHeaders.flatMap(({ from: number, senderPublicKey, pinnedPublicKey }) => [
+    { number, publicKey: pinnedPublicKey ?? senderPublicKey },
+    { number, publicKey: senderPublicKey },
+  ]);
+  dispatch(keysObserved(keys));
 };
 
 const receiveHeaders = (headers) => (dispatch, getState) => {
