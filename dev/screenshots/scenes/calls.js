@@ -80,8 +80,11 @@ export const scenes = {
     await setCall(phone, { isReconnecting: true, isMuted: true });
     await capture(phone, 'reconnecting-muted-headset');
 
-    await dispatchAction(phone, 'keys/keyObserved', { number: '19406', publicKey: 'earlier key' });
+    await dispatchAction(phone, 'keys/keysObserved', [
+      { number: '19406', publicKey: 'earlier key' },
+    ]);
     await setCall(phone, { peerNumber: '19406', direction: 'incoming', state: 'ringing' });
+    await phone.waitForText("This number's key changed");
     await capture(phone, 'incoming-key-changed');
   },
 

@@ -4,9 +4,11 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { dialPhone, waitForCallState } from '../../../test/calls';
 import { renderApp } from '../../../test/renderApp';
 import { findControl, pressControl } from '../../../test/controls';
+import { NOTICE_TIMEOUT_MS } from '../../components/call/EndedCallNotice';
 import { callChanged, selectCall } from '../../store/call/callSlice';
 import { endCall } from '../../store/call/callThunks';
 import { keyObserved } from '../../store/keys/keysSlice';
+import { callEnded, selectEndedCallNotice } from '../../store/notices/noticesSlice';
 
 /** Renders 48271. `peer` is 73059. */
 async function renderWithPeer() {
@@ -215,6 +217,8 @@ describe('a connected call', () => {
 });
 
 describe('after a call', () => {
+  afterEach(() => jest.useRealTimers());
+
   test("the previous screen returns without the peer's number", async () => {
     await renderConnectedCall();
 
@@ -270,6 +274,22 @@ describe('after a call', () => {
     await findControl('Dismiss');
     expect(screen.getByText('Missed call')).toBeOnTheScreen();
     expect(screen.queryByText(/73059/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('the notice expires, so that it does not become a call log', async () => {
+    const { phone } = await renderApp();
+    const call = {
+      peerNumber: '73059',
+      direction: 'incoming',
+      endReason: 'hangUp',
+      connectedAt: 0,
+    };
+    jest.useFakeTimers();
+    act(() => phone.store.dispatch(callEnded({ call, wasRinging: false })));
+
+    act(() => jest.advanceTimersByTime(NOTICE_TIMEOUT_MS));
+
+    expect(phone.select(selectEndedCallNotice)).toBeNull();
   });
 
   test('the notice can be dismissed', async () => {
