@@ -29,7 +29,7 @@ const MICROPHONE_ABSENT_NOTICE = {
 const DETAILS_BY_ERROR_CODE = {
   [ERROR_CODES.numberNotInUse]: {
     icon: PhoneOff,
-    message: 'Check the digits with the person who gave them to you.',
+    message: 'Check the digits with whoever shared them.',
   },
   [ERROR_CODES.microphoneDenied]: {
     icon: MicOff,

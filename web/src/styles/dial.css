@@ -52,7 +52,7 @@
   color: transparent;
   font: 600 1.75rem monospace;
   caret-color: transparent;
-  /* Each invisible digit is as wide as its cell, so a click puts the caret in the right place. */
+  /* Each invisible digit is as wide as its cell, so a click puts the caret at that cell. */
   letter-spacing: calc(19cqw - 1ch);
   forced-color-adjust: none;
 }
@@ -121,6 +121,7 @@ input:focus + .number-cells [data-is-selected='true'] {
   border-radius: var(--radius-medium);
   background: var(--color-control);
   text-align: start;
+  text-wrap: pretty;
 }
 
 .notice svg {
