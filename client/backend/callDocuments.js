@@ -4,7 +4,15 @@ import {
   ParticipantSchema,
   RoomSchema,
 } from '@fiveline/contract/documents.js';
-import { collection, doc, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  documentId,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+} from 'firebase/firestore';
 
 import { convertFirebaseError } from './requests.js';
 import { subscribeToDocument, subscribeToQuery } from './subscriptions.js';
@@ -42,14 +50,24 @@ export function createCallDocuments(firestore) {
       return subscribeToDocument(source, onRoom, onError);
     },
 
-    /** @param {'caller' | 'callee'} role */
+    /**
+     * This is a query because, on the Firestore emulator, a document listener that starts during
+     * the document's first write can miss that write.
+     *
+     * @param {'caller' | 'callee'} role
+     */
     subscribeToParticipant(roomId, role, onParticipant, onError) {
+      const participants = collection(getRoomReference(roomId), COLLECTIONS.participants);
       const source = {
         operation: 'subscribeToParticipant',
-        reference: getParticipantReference(roomId, role),
+        query: query(participants, where(documentId(), '==', role)),
         schema: ParticipantSchema,
       };
-      return subscribeToDocument(source, onParticipant, onError);
+      return subscribeToQuery(
+        source,
+        ([participant = null]) => onParticipant(participant),
+        onError,
+      );
     },
 
     /** @param {{ ephemeralKey: string, signals: string[] }} participant */
