@@ -18,6 +18,7 @@ const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x6
 
 const readJson = async (filePath) => JSON.parse(await readFile(filePath, 'utf8'));
 
+/** With source maps, as in Android's release build, the bytecode holds no debug information. */
 async function exportBundles(directory) {
   const args = [
     ...['export', '--source-maps', '--output-dir', directory],
@@ -37,7 +38,7 @@ async function checkBundle(platform, bundlePath) {
   assert.deepEqual(findDevSources(sources), [], `The ${platform} bundle holds development code.`);
 
   const { size } = await stat(bundlePath);
-  const format = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
+  const format = HAS_HERMES_COMPILER ? 'Hermes bytecode without debug information' : 'JavaScript';
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of ${format}, with nothing from dev/`);
   if (HAS_HERMES_COMPILER) {
     assert(

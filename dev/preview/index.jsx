@@ -31,6 +31,13 @@ async function launchPhone() {
   root.render(<Phone controls={controls} system={system} services={services} store={store} />);
 }
 
+// After a connection error, the Firestore SDK in a browser loads an image from a public host.
+function blockExternalImages() {
+  const policy = { httpEquiv: 'Content-Security-Policy', content: "img-src 'self' data: blob:" };
+  document.head.append(Object.assign(document.createElement('meta'), policy));
+}
+
+blockExternalImages();
 applyPageStyle();
 if (deviceName) launchPhone();
 else root.render(<Workbench websiteUrl={`http://localhost:${ports.website}/`} />);

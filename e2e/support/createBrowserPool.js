@@ -16,6 +16,8 @@ const CHROMIUM_ARGS = [
   '--disable-component-update',
   '--disable-gpu',
   '--disable-sync',
+  // No page under test can reach another host.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
   '--use-fake-device-for-media-stream',
 ];
 
