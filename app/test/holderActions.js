@@ -1,23 +1,13 @@
-import { separateDigits } from '@fiveline/client/presentation/numberText.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { selectPhonebookEntries } from '../src/store/phonebook/phonebookSlice';
 import { addPhonebookEntry } from '../src/store/phonebook/phonebookThunks';
+import { pressControl } from './controls';
 import { renderApp } from './renderApp';
 
 // The sortable list needs the native tag of its scroll view, which Jest's mock lacks.
 ScrollView.prototype.getScrollableNode = () => 1;
-
-/** Of several controls with this label, it presses the last, which is drawn on top. */
-export async function pressControl(label) {
-  const spokenLabel = typeof label === 'string' ? separateDigits(label) : label;
-  const controls = await screen.findAllByLabelText(spokenLabel);
-  // The handler's promise is not returned: it can stay pending until a later press.
-  await act(async () => {
-    fireEvent.press(controls.at(-1));
-  });
-}
 
 /** Opens the screen's Add sheet, enters `text` and presses `submitLabel`. */
 export async function submitNumber(text, submitLabel) {

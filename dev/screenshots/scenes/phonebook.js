@@ -1,3 +1,4 @@
+import { createNodeClient } from '../../../e2e/support/createNodeClient.js';
 import {
   addToPhonebook,
   replacePublicKey,
@@ -22,7 +23,9 @@ export const scenes = {
 
     await phone.tap('19406, options');
     await capture(phone, 'menu');
-    await phone.tap('Move up');
+    await phone.tap('Block');
+    await capture(phone, 'block-confirmation');
+    await phone.tap('Cancel');
     for (const number of MORE_NUMBERS) await addToPhonebook(phone, number);
     await capture(phone, 'ten-entries');
 
@@ -62,7 +65,7 @@ export const scenes = {
   },
 
   async keys({ openPhone, capture }) {
-    const [phone, peer] = await Promise.all([openPhone(), openPhone()]);
+    const [phone, peer] = await Promise.all([openPhone(), createNodeClient()]);
     await phone.tap('Phonebook');
     await addToPhonebook(phone, peer.number);
     await phone.tap(`${peer.number}, options`);

@@ -1,3 +1,4 @@
+import { createNodeClient } from '../../../e2e/support/createNodeClient.js';
 import { submitNumber } from '../../../e2e/support/holderActions.js';
 
 export const scenes = {
@@ -30,6 +31,10 @@ export const scenes = {
 
     await phone.tap('Release my number');
     await capture(phone, 'release');
+    await phone.failCallable('releaseNumber');
+    await phone.tap('Release for good');
+    await phone.page.getByRole('alert').first().waitFor();
+    await capture(phone, 'release-failed');
     await phone.tap('Keep my number');
 
     await phone.tap('Do not disturb');
@@ -52,7 +57,11 @@ export const scenes = {
   },
 
   async blocks({ openPhone, capture }) {
-    const [phone, peer] = await Promise.all([openPhone(), openPhone()]);
+    const [phone, peer, hiddenPeer] = await Promise.all([
+      openPhone(),
+      createNodeClient(),
+      createNodeClient(),
+    ]);
     await phone.tap('Settings');
     await phone.tap('Blocked numbers');
     await capture(phone, 'blocked-empty');
@@ -64,9 +73,27 @@ export const scenes = {
     await phone.waitForText(`${peer.number} blocked`);
     await capture(phone, 'blocked-list');
 
+    // A block without an entry on the device, as after an iOS reinstall.
+    await phone.page.evaluate(
+      (number) => window.fiveline.services.backend.blockNumber({ number }),
+      hiddenPeer.number,
+    );
+    await phone.tap('Back');
+    await phone.tap(/^Blocked numbers/);
+    await phone.waitForText('Hidden number');
+    await phone.failCallable('unblockNumber');
+    await phone.tap(`Unblock ${peer.number}`);
+    await phone.waitForText('Not up to date');
+    await capture(phone, 'blocked-unconfirmed');
+
     await phone.controls.setOnline(false);
     await submitNumber(phone, '73059', 'Block');
     await phone.waitForText('Not blocked yet');
     await capture(phone, 'blocked-offline');
+
+    await phone.page.evaluate(() =>
+      window.fiveline.store.dispatch({ type: 'blocks/blocksLoadFailed' }),
+    );
+    await capture(phone, 'blocked-load-failed');
   },
 };

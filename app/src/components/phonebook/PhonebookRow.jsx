@@ -60,14 +60,14 @@ export default function PhonebookRow({ number, onOpenMenu, onMessage, onDelete }
           variant={isCompact ? 'plain' : 'filled'}
           onPress={onMessage}
         />
+        <IconButton
+          icon={Trash}
+          label={`Delete ${number}`}
+          variant="plain"
+          color="textSecondary"
+          onPress={onDelete}
+        />
       </View>
-      <IconButton
-        icon={Trash}
-        label={`Delete ${number}`}
-        variant="plain"
-        color="textSecondary"
-        onPress={onDelete}
-      />
     </View>
   );
 }
@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
   },
   compactHandle: { gap: spacing.xs, paddingLeft: spacing.xs, paddingRight: spacing.sm },
   number: { flexGrow: 1, justifyContent: 'center' },
-  actions: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.xs },
-  compactActions: { gap: 0, paddingRight: 0 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  compactActions: { gap: 0 },
 });

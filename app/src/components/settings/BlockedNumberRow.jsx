@@ -1,6 +1,6 @@
 import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -8,13 +8,13 @@ import { deleteHiddenBlock, unblockNumber } from '../../store/blocks/blocksThunk
 import { sizes, spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
-import ListRow from '../ui/ListRow';
+import IconTile from '../ui/IconTile';
 import NumberAvatar from '../ui/NumberAvatar';
 import { showToast } from '../ui/showToast';
 
 const PENDING_TEXT_BY_ACTION = {
   block: 'Not blocked yet',
-  unblock: 'Not unblocked yet',
+  unblock: 'Unblock pending',
 };
 
 /** Without `number`, the row stands for a block that only the server knows, by its `blockId`. */
@@ -37,32 +37,42 @@ export default function BlockedNumberRow({ number, blockId, pendingAction }) {
   );
 
   return (
-    <ListRow
-      title={title}
-      titleVariant={number ? 'number' : 'bodyStrong'}
-      icon={EyeOff}
-      tone="neutral"
-      leading={number && <NumberAvatar number={number} size={sizes.iconTile} />}
-      trailing={
-        <Button
-          label="Unblock"
-          accessibilityLabel={`Unblock ${title}`}
-          variant="secondary"
-          isLoading={unblocking.isPending}
-          onPress={unblocking.runAction}
-          style={styles.button}
-        />
-      }
-    >
-      {pendingAction && !unblocking.isPending && (
-        <AppText variant="caption" color="warning">
-          {PENDING_TEXT_BY_ACTION[pendingAction]}
-        </AppText>
+    <View style={styles.row}>
+      {number ? (
+        <NumberAvatar number={number} size={sizes.iconTile} />
+      ) : (
+        <IconTile icon={EyeOff} tone="neutral" />
       )}
-    </ListRow>
+      <View style={styles.text}>
+        <AppText variant={number ? 'number' : 'captionStrong'}>{title}</AppText>
+        {pendingAction && !unblocking.isPending && (
+          <AppText variant="caption" color="warning">
+            {PENDING_TEXT_BY_ACTION[pendingAction]}
+          </AppText>
+        )}
+      </View>
+      <Button
+        label="Unblock"
+        accessibilityLabel={`Unblock ${title}`}
+        variant="secondary"
+        isLoading={unblocking.isPending}
+        onPress={unblocking.runAction}
+        style={styles.button}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  // Large text wraps the button onto a second line.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  text: { flexGrow: 1 },
+  button: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
 });

@@ -6,13 +6,26 @@ import { spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 
-const GROUPS_PER_LINE = 4;
+function splitInHalf(items) {
+  return [items.slice(0, items.length / 2), items.slice(items.length / 2)];
+}
 
-/** A key's fingerprint as two lines of four groups, laid out the same on every phone. */
+function GroupPair({ groups, color }) {
+  return (
+    <View style={styles.pair}>
+      {groups.map((group, index) => (
+        <AppText key={index} variant="number" color={color} isCentered style={styles.group}>
+          {group}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+/** A key's fingerprint as two lines of four groups, or four lines of two with large text. */
 export default function FingerprintCard({ label, publicKey, color = 'text', isElevated }) {
   const { sodium } = useServices();
   const groups = getFingerprint(sodium, publicKey).split(' ');
-  const lines = [groups.slice(0, GROUPS_PER_LINE), groups.slice(GROUPS_PER_LINE)];
   const spokenText = groups.map((group) => [...group].join(' ')).join(', ');
 
   return (
@@ -21,18 +34,10 @@ export default function FingerprintCard({ label, publicKey, color = 'text', isEl
         {label}
       </AppText>
       <View accessible role="img" aria-label={spokenText} style={styles.lines}>
-        {lines.map((lineGroups, lineIndex) => (
+        {splitInHalf(groups).map((lineGroups, lineIndex) => (
           <View key={lineIndex} style={styles.line}>
-            {lineGroups.map((group, groupIndex) => (
-              <AppText
-                key={groupIndex}
-                variant="number"
-                color={color}
-                isCentered
-                style={styles.group}
-              >
-                {group}
-              </AppText>
+            {splitInHalf(lineGroups).map((pair, pairIndex) => (
+              <GroupPair key={pairIndex} groups={pair} color={color} />
             ))}
           </View>
         ))}
@@ -44,6 +49,7 @@ export default function FingerprintCard({ label, publicKey, color = 'text', isEl
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.sm },
   lines: { gap: spacing.sm },
-  line: { flexDirection: 'row', flexWrap: 'wrap' },
-  group: { flexGrow: 1, minWidth: '25%', letterSpacing: 0 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  pair: { flexDirection: 'row', flexGrow: 1, minWidth: '50%' },
+  group: { flexGrow: 1, minWidth: '50%', letterSpacing: 0 },
 });

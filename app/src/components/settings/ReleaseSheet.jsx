@@ -1,25 +1,31 @@
-import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import Ban from 'lucide-react-native/icons/ban';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import Mail from 'lucide-react-native/icons/mail';
-import { useDispatch, useSelector } from 'react-redux';
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSheet } from '../../hooks/useSheet';
-import { selectIsOnline } from '../../store/device/deviceSlice';
 import { releaseNumber } from '../../store/identity/identityThunks';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
-import ErrorText from '../ui/ErrorText';
 import ListRow from '../ui/ListRow';
-import OfflineBanner from '../ui/OfflineBanner';
 import SheetLayout from '../ui/SheetLayout';
+import RequestButton from './RequestButton';
+
+// The button appears where the user has just tapped, and a release cannot be undone.
+const DOUBLE_TAP_GUARD_MS = 600;
 
 export default function ReleaseSheet({ number }) {
   const dispatch = useDispatch();
   const { closeSheet } = useSheet();
-  const isOnline = useSelector(selectIsOnline);
   const release = useAsyncAction(() => dispatch(releaseNumber()), { onSuccess: closeSheet });
+  const [isGuarded, setIsGuarded] = useState(true);
+
+  useEffect(() => {
+    const timerId = setTimeout(() => setIsGuarded(false), DOUBLE_TAP_GUARD_MS);
+    return () => clearTimeout(timerId);
+  }, []);
 
   return (
     <SheetLayout
@@ -36,16 +42,12 @@ export default function ReleaseSheet({ number }) {
         <ListRow icon={Ban} tone="destructive" title="Your blocks are cleared" />
         <ListRow icon={BookMarked} tone="success" title="Your phonebook stays" />
       </Card>
-      <OfflineBanner message="You can release it once you're back online." />
-      <ErrorText isCentered>
-        {release.error && getErrorText(release.error, "Couldn't release your number. Try again.")}
-      </ErrorText>
-      <Button
+      <RequestButton
         label="Release for good"
         variant="destructive"
-        isDisabled={!isOnline}
-        isLoading={release.isPending}
-        onPress={release.runAction}
+        request={release}
+        failureText="Couldn't release your number. Try again."
+        isDisabled={isGuarded}
       />
       <Button
         label="Keep my number"

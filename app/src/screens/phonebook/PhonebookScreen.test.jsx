@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl, renderPhonebook, submitNumber } from '../../../test/holderActions';
+import { pressControl } from '../../../test/controls';
+import { renderPhonebook, submitNumber } from '../../../test/holderActions';
 import { renderApp } from '../../../test/renderApp';
 import { selectCall } from '../../store/call/callSlice';
 

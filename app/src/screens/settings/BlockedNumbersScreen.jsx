@@ -68,7 +68,7 @@ export default function BlockedNumbersScreen({ navigation }) {
     <ScreenHeader
       title="Blocked numbers"
       onBack={navigation.goBack}
-      trailing={isLoaded && <IconButton icon={Plus} label="Add" onPress={openBlockSheet} />}
+      trailing={isLoaded ? <IconButton icon={Plus} label="Add" onPress={openBlockSheet} /> : null}
     />
   );
 

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl, submitNumber } from '../../../test/holderActions';
+import { pressControl } from '../../../test/controls';
+import { submitNumber } from '../../../test/holderActions';
 import { renderApp } from '../../../test/renderApp';
 import { loadBlocks } from '../../store/blocks/blocksThunks';
 
@@ -53,6 +54,15 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(await phone.services.blocks.listEntries()).toEqual([]);
+});
+
+test('says when to try again after a rate-limited block', async () => {
+  const { phone } = await renderBlockedNumbers();
+  phone.network.failNext('blockNumber', 'rate-limited', { retryAfterSeconds: 600 });
+
+  await submitNumber(NUMBER, 'Block');
+
+  expect(await screen.findByText(/Try again in 10 minutes/)).toBeOnTheScreen();
 });
 
 test('sends a block made offline once the connection returns', async () => {

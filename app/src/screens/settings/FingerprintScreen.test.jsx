@@ -2,7 +2,8 @@ import { getFingerprint } from '@fiveline/client/crypto/fingerprint.js';
 import { generateKeyPair } from '@fiveline/client/crypto/keyPair.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl, renderPhonebook, submitNumber } from '../../../test/holderActions';
+import { pressControl } from '../../../test/controls';
+import { renderPhonebook, submitNumber } from '../../../test/holderActions';
 import { renderApp } from '../../../test/renderApp';
 import { selectCall } from '../../store/call/callSlice';
 import { selectIdentity } from '../../store/identity/identitySlice';

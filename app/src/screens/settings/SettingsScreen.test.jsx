@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl, renderPhonebook } from '../../../test/holderActions';
+import { findControl, pressControl } from '../../../test/controls';
+import { renderPhonebook } from '../../../test/holderActions';
 import { renderApp } from '../../../test/renderApp';
 import { blockNumber } from '../../store/blocks/blocksThunks';
 
@@ -114,6 +115,20 @@ describe('reachability', () => {
 });
 
 describe('Release my number', () => {
+  async function openReleaseSheet() {
+    await pressControl('Release my number');
+    await waitFor(() => expect(screen.getByLabelText('Release for good')).toBeEnabled());
+  }
+
+  test('ignores the second tap of a double tap', async () => {
+    await renderSettings();
+    const row = await findControl('Release my number');
+
+    fireEvent.press(row);
+
+    expect(screen.getByLabelText('Release for good')).toBeDisabled();
+  });
+
   test('releases nothing unless confirmed', async () => {
     const { phone } = await renderSettings();
     await pressControl('Release my number');
@@ -126,7 +141,7 @@ describe('Release my number', () => {
   test('shows a failure and keeps the number', async () => {
     const { phone } = await renderSettings();
     phone.network.failNext('releaseNumber');
-    await pressControl('Release my number');
+    await openReleaseSheet();
 
     await pressControl('Release for good');
 
@@ -138,7 +153,7 @@ describe('Release my number', () => {
     const { phone } = await renderPhonebook(['73059']);
     await act(() => phone.store.dispatch(blockNumber('73059')));
     await pressControl('Settings');
-    await pressControl('Release my number');
+    await openReleaseSheet();
 
     await pressControl('Release for good');
 

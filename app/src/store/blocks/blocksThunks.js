@@ -1,4 +1,5 @@
 import { logError } from '@fiveline/client/logError.js';
+import { ERROR_CODES } from '@fiveline/contract/errors.js';
 
 import { assertOnline } from '../device/assertOnline';
 import { selectIsOnline } from '../device/deviceSlice';
@@ -25,7 +26,7 @@ export const loadBlocks = () => async (dispatch, getState, services) => {
  * Sends the pending action of `number`, and resolves whether the server confirmed it. If not, the
  * action stays pending and is sent again at the start of each session.
  *
- * @throws {FivelineError} If the server refused for good, which removes the entry.
+ * @throws {FivelineError} `rate-limited`, or a final refusal, which also removes the entry.
  */
 export const sendPendingAction = (number) => async (dispatch, getState, services) => {
   await dispatch(loadBlocks());
@@ -34,7 +35,8 @@ export const sendPendingAction = (number) => async (dispatch, getState, services
     await services.blocks.sendPendingAction(number).finally(() => dispatch(loadBlocks()));
     return true;
   } catch (error) {
-    if (!selectBlockEntry(getState(), number)) throw error;
+    const isRefusedForGood = selectBlockEntry(getState(), number) === null;
+    if (isRefusedForGood || error.code === ERROR_CODES.rateLimited) throw error;
     logError('sendPendingAction', error);
     return false;
   }
