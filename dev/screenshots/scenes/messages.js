@@ -127,6 +127,8 @@ export const scenes = {
     await capture(phone, 'message');
     await phone.tap('View image full screen');
     await capture(phone, 'message-zoom');
+    await phone.page.getByLabel('Image in the message').dblclick({ position: { x: 270, y: 150 } });
+    await capture(phone, 'message-zoomed-in');
     await phone.tap('Close image');
     await phone.controls.setAppState('background');
     await phone.controls.setAppState('active');
@@ -148,6 +150,29 @@ export const scenes = {
     await openMessage(phone, { text: TEXT }, { nonce: 'A'.repeat(32) });
     await phone.waitForText("Can't decrypt this message");
     await capture(phone, 'message-undecryptable');
+  },
+
+  async interruptedOpening({ openPhone, capture }) {
+    const phone = await openInbox(openPhone);
+    const image = await createPhoto(phone, LANDSCAPE_SIZE);
+    const { sender, id } = await receiveMessage(phone, { image });
+    await phone.network.cut();
+    await getInboxRows(phone, sender.number).click();
+    await capture(phone, 'message-opening');
+    await phone.controls.setAppState('background');
+    await phone.controls.setAppState('active');
+    await phone.waitForText('Still unread');
+    await capture(phone, 'message-locked');
+
+    await sender.backend.releaseNumber();
+    await waitUntil(
+      'the envelope is gone',
+      async () => !(await getEnvelopeReference(id).get()).exists,
+    );
+    await phone.network.restore();
+    await phone.tap('Open message');
+    await phone.waitForText('This message is gone');
+    await capture(phone, 'message-gone');
   },
 
   async compose({ openPhone, capture }) {

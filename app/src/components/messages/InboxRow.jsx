@@ -1,3 +1,5 @@
+import { getErrorText } from '@fiveline/client/presentation/errorText.js';
+import { ERROR_CODES } from '@fiveline/contract/errors.js';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +15,7 @@ import NumberAvatar from '../ui/NumberAvatar';
 import Touchable from '../ui/Touchable';
 import { formatRelativeSentTime } from './formatSentTime';
 
-export const KEY_CHANGED_TEXT = "This number's key changed";
+export const KEY_CHANGED_TEXT = getErrorText({ code: ERROR_CODES.keyChanged });
 
 /** The list recycles rows, so each draws its own part of the surrounding card. */
 export default function InboxRow({ header, isFirst, isLast, onOpen, onOpenMenu }) {
