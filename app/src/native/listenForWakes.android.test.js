@@ -1,19 +1,10 @@
-import { backgroundTasksModule, taskManagerModule } from './test/expoModules';
+import { taskManagerModule } from './test/expoModules';
 
 import { waitFor } from '@testing-library/react-native';
 
 import { listenForWakes } from './listenForWakes';
+import { deliverFcmMessage } from './test/deliverFcmMessage';
 import { ROOM_ID } from './test/roomId';
-
-/** Runs the registered task as expo-notifications does for a data-only FCM message. */
-function deliverMessage(data) {
-  const [taskName] = backgroundTasksModule.registerTaskAsync.mock.lastCall;
-  taskManagerModule.emit(taskManagerModule.EVENT_NAME, {
-    data: { data: { dataString: null, ...data }, notification: null, priority: 1 },
-    error: null,
-    executionInfo: { eventId: 'event-id', taskName },
-  });
-}
 
 function waitForTaskFinish() {
   return waitFor(() => expect(taskManagerModule.notifyTaskFinishedAsync).toHaveBeenCalled());
@@ -25,7 +16,7 @@ test('passes the payload of an FCM message to the handler', async () => {
   const handler = jest.fn();
   listenForWakes(handler);
 
-  deliverMessage({ type: 'call', roomId: ROOM_ID });
+  deliverFcmMessage({ type: 'call', roomId: ROOM_ID });
 
   await waitForTaskFinish();
   expect(handler.mock.calls).toEqual([[{ type: 'call', roomId: ROOM_ID }]]);
@@ -38,7 +29,7 @@ test('keeps the background task running until the handler resolves', async () =>
     finishCountInHandler = taskManagerModule.notifyTaskFinishedAsync.mock.calls.length;
   });
 
-  deliverMessage({ type: 'message' });
+  deliverFcmMessage({ type: 'message' });
 
   await waitForTaskFinish();
   expect(finishCountInHandler).toBe(0);
@@ -48,7 +39,7 @@ test('ignores an unknown message', async () => {
   const handler = jest.fn();
   listenForWakes(handler);
 
-  deliverMessage({ type: 'advert' });
+  deliverFcmMessage({ type: 'advert' });
 
   await waitForTaskFinish();
   expect(handler).not.toHaveBeenCalled();
