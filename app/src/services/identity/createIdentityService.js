@@ -25,9 +25,11 @@ export function createIdentityService({ backend, sodium, secureStorage, storage 
   async function fetchCustomToken() {
     const { number, deviceToken } = requireDeviceIdentity();
     const response = await backend.refreshSession({ number, deviceToken });
-    if (!response.isReleased) return response.customToken;
-
-    await endIdentity();
+    // A response that arrives after the device has taken another number says nothing about that one.
+    if (deviceIdentity?.deviceToken === deviceToken) {
+      if (!response.isReleased) return response.customToken;
+      await endIdentity();
+    }
     throw new FivelineError(ERROR_CODES.unauthenticated, 'refreshSession: the number is released');
   }
 

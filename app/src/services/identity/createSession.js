@@ -1,4 +1,4 @@
-import { ERROR_CODES } from '@fiveline/contract/errors.js';
+import { ERROR_CODES, FivelineError } from '@fiveline/contract/errors.js';
 
 /**
  * The Firebase sign-in, which is held in memory. Concurrent requests share one attempt.
@@ -8,6 +8,7 @@ import { ERROR_CODES } from '@fiveline/contract/errors.js';
 export function createSession({ backend, fetchCustomToken }) {
   let currentSignIn = null;
   let unusedCustomToken = null;
+  let signOutCount = 0;
 
   async function exchangeToken() {
     const customToken = unusedCustomToken ?? (await fetchCustomToken());
@@ -38,21 +39,36 @@ export function createSession({ backend, fetchCustomToken }) {
       unusedCustomToken = customToken;
     },
 
-    /** Runs `request` once signed in. If the server refuses the sign-in, renews it and retries. */
+    /**
+     * Runs `request` once signed in. If the server refuses the sign-in, renews it and retries.
+     *
+     * @throws {FivelineError} `unauthenticated` if `signOut` runs meanwhile, so that neither the
+     *   request nor its response passes to the device's next number.
+     */
     async runSignedIn(request) {
-      await signIn();
+      const initialSignOutCount = signOutCount;
+      const hasSignedOut = () => signOutCount !== initialSignOutCount;
+
+      async function runStep(step) {
+        const result = await step();
+        if (!hasSignedOut()) return result;
+        throw new FivelineError(ERROR_CODES.unauthenticated, 'signOut ran during the request');
+      }
+
+      await runStep(signIn);
       const attempt = currentSignIn;
       try {
-        return await request();
+        return await runStep(request);
       } catch (error) {
-        if (error.code !== ERROR_CODES.unauthenticated) throw error;
+        if (error.code !== ERROR_CODES.unauthenticated || hasSignedOut()) throw error;
         discardSignIn(attempt);
-        await signIn();
-        return request();
+        await runStep(signIn);
+        return runStep(request);
       }
     },
 
     async signOut() {
+      signOutCount += 1;
       currentSignIn = null;
       unusedCustomToken = null;
       await backend.signOut();

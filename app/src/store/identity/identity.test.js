@@ -1,4 +1,4 @@
-import { ERROR_CODES } from '@fiveline/contract/errors.js';
+import { ERROR_CODES, FivelineError } from '@fiveline/contract/errors.js';
 import { DAY_MS } from '@fiveline/contract/limits.js';
 import { createFakeDisk } from '@fiveline/dev/fakes/createFakeDisk.js';
 import { waitFor } from '@testing-library/react-native';
@@ -233,5 +233,64 @@ describe('a released number', () => {
     await phone.store.dispatch(releaseNumber());
 
     expect(phone.select(selectIdentity)).toMatchObject({ phase: 'released', releaseCause: 'user' });
+  });
+});
+
+describe('a request that outlives its number', () => {
+  const unauthenticatedError = new FivelineError(ERROR_CODES.unauthenticated, 'auth is released');
+
+  async function replaceNumber(phone) {
+    await phone.store.dispatch(releaseNumber());
+    await phone.store.dispatch(startIdentity());
+  }
+
+  /** Starts a signed-in request that stays pending until the test settles it. */
+  async function startPendingRequest({ services }) {
+    const settlers = {};
+    const request = jest
+      .fn()
+      .mockImplementationOnce(
+        () => new Promise((resolve, reject) => Object.assign(settlers, { resolve, reject })),
+      );
+    const result = services.identity.runSignedIn(request);
+    await waitFor(() => expect(request).toHaveBeenCalled());
+    return { request, result, ...settlers };
+  }
+
+  test('is not repeated under the next number', async () => {
+    const phone = await system.startPhone();
+    const { request, result, reject } = await startPendingRequest(phone);
+    await replaceNumber(phone);
+
+    reject(unauthenticatedError);
+
+    await expect(result).rejects.toMatchObject({ code: ERROR_CODES.unauthenticated });
+    expect(request).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not deliver its response to the next number', async () => {
+    const phone = await system.startPhone();
+    const { result, resolve } = await startPendingRequest(phone);
+    await replaceNumber(phone);
+
+    resolve({});
+
+    await expect(result).rejects.toMatchObject({ code: ERROR_CODES.unauthenticated });
+  });
+
+  test('does not end the next number when refreshSession reports the release late', async () => {
+    const phone = await system.startPhone();
+    const resumeRelease = phone.network.pauseNext('releaseNumber');
+    const replacement = replaceNumber(phone);
+    const resumeRefresh = phone.network.pauseNext('refreshSession');
+    const result = phone.services.identity.runSignedIn(() => Promise.reject(unauthenticatedError));
+    await waitFor(() => expect(phone.network.getRequests('refreshSession')).toHaveLength(1));
+    resumeRelease();
+    await replacement;
+
+    resumeRefresh();
+
+    await expect(result).rejects.toMatchObject({ code: ERROR_CODES.unauthenticated });
+    expect(phone.select(selectIdentity).phase).toBe('ready');
   });
 });
