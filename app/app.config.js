@@ -109,6 +109,7 @@ module.exports = {
   plugins: [
     './plugins/withAndroidPrivacy',
     './plugins/withAudioBackgroundMode',
+    './plugins/withIosSourceMap',
     [
       '@config-plugins/react-native-webrtc',
       { cameraPermission: PURPOSE_TEXT.camera, microphonePermission: PURPOSE_TEXT.microphone },

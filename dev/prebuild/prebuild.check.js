@@ -149,6 +149,12 @@ describe('iOS', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
   });
 
+  test('writes a source map, which keeps debug information out of the bytecode', async () => {
+    const project = await readFile(getOutputPath('ios/Fiveline.xcodeproj/project.pbxproj'), 'utf8');
+
+    expect(project).toContain('SOURCEMAP_FILE = "$(SRCROOT)/main.jsbundle.map";');
+  });
+
   test('declares no tracking', () => {
     expect(privacyManifest).toMatchObject({
       NSPrivacyTracking: false,
