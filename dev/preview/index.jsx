@@ -12,15 +12,19 @@ import Phone from './system/Phone.jsx';
 import { applyPageStyle } from './applyPageStyle.js';
 import Workbench from './workbench/Workbench.jsx';
 
-const { device: deviceName, ...launchOptions } = Object.fromEntries(
-  new URLSearchParams(location.search),
-);
+// Metro takes a `platform` parameter as a request for a native manifest, so this one is `os`.
+const {
+  device: deviceName,
+  os: platform,
+  ...launchOptions
+} = Object.fromEntries(new URLSearchParams(location.search));
 const ports = getPortsOfPage('preview');
 const root = createRoot(document.getElementById('root'));
 
 async function launchPhone() {
   const { adapters, controls, system } = await createDevice({
     deviceName,
+    platform,
     ports,
     ...launchOptions,
   });

@@ -9,7 +9,7 @@ import { StartupError } from './StartupError.js';
 const STOP_TIMEOUT_MS = 30_000;
 
 /**
- * Starts a server process. Its output goes to `logPath` and, once it is ready, to `onOutput`.
+ * Starts a server process. Its output goes to `logPath` and to `onOutput`.
  *
  * @param {object} options
  * @param {RegExp} options.readyPattern Matches the line that the process prints when it is ready.
@@ -41,13 +41,11 @@ export function startProcess({ name, command, args, cwd, env, readyPattern, logP
   });
 
   const ready = new Promise((resolve, reject) => {
-    let isReady = false;
     createInterface({ input: subprocess.all }).on('line', (styledLine) => {
       const line = stripVTControlCharacters(styledLine);
       appendFileSync(logPath, `${line}\n`);
-      if (isReady) onOutput?.(line);
-      isReady ||= readyPattern.test(line);
-      if (isReady) resolve();
+      onOutput?.(line);
+      if (readyPattern.test(line)) resolve();
     });
     exited.then(reject);
   });

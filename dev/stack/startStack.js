@@ -63,15 +63,21 @@ export async function startStack({
   });
   signal.throwIfAborted();
 
-  const emulators = startEmulators({ directory, ports, onOutput });
+  let isReady = false;
+  const serviceOptions = {
+    directory,
+    host,
+    ports,
+    isProductionMode,
+    onOutput: (line) => isReady && onOutput?.(line),
+  };
+  const emulators = startEmulators(serviceOptions);
   const services = [
     { ...emulators, ready: emulators.ready.then(() => warmCallables({ host, ports })) },
     startRelay({ host, port: ports.relay, secret: DEV_SECRETS.TURN_SECRET }),
     startPushGateway({ port: ports.pushGateway, bearerToken: DEV_SECRETS.PUSH_GATEWAY_TOKEN }),
     startNetworkShaper({ ports }),
-    ...clients.map((name) =>
-      START_CLIENT_BY_NAME[name]({ directory, host, ports, isProductionMode, onOutput }),
-    ),
+    ...clients.map((name) => START_CLIENT_BY_NAME[name](serviceOptions)),
   ];
   async function stopServices() {
     await Promise.all(services.map((service) => service.stop()));
@@ -86,6 +92,7 @@ export async function startStack({
     await stopServices();
     throw error;
   }
+  isReady = true;
   const exited = Promise.race(services.flatMap((service) => service.exited ?? []));
   return { ports, exited, stop: stopServices };
 }

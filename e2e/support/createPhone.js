@@ -64,7 +64,7 @@ export async function createPhone(browser, { platform = 'ios', permissions, ...p
     async launch(options) {
       const query = new URLSearchParams({
         device: deviceName,
-        platform,
+        os: platform,
         ...(!hasLaunched && permissions),
         ...options,
       });

@@ -38,7 +38,7 @@ export default function FramedPhone({ deviceName, platform, title, subtitle }) {
         <iframe
           ref={frameRef}
           title={title}
-          src={`/?${new URLSearchParams({ device: deviceName, platform })}`}
+          src={`/?${new URLSearchParams({ device: deviceName, os: platform })}`}
           style={SCREEN_SIZE}
         />
       </div>
