@@ -43,6 +43,11 @@ test('a caller blocked from the incoming call rings out, and rings again once un
   await callee.tap('Block');
   await callee.page.getByRole('dialog').getByRole('button', { name: 'Block' }).click();
   await callee.waitForText(`${caller.number} blocked`);
+  // The caller learns of the end over the data channel, before the server has ended the room.
+  await waitUntil(
+    'the server has ended the first room',
+    async () => (await queryByCallee(COLLECTIONS.calls, callee.number)).empty,
+  );
 
   await caller.tap('Call again');
   await expectCallToRingOut(caller, callee);

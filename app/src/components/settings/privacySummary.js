@@ -74,7 +74,7 @@ export const PRIVACY_SECTIONS = [
         icon: BookMarked,
         title: 'Your keys and lists',
         subtitle:
-          'Your secret key, your phonebook with its keys, your blocked numbers, and the sender and time of unread messages. No call or message history.',
+          'Your secret key, your phonebook with its keys, your blocked numbers, and the sender and time of unread messages. No call or message history. Keys of numbers you call or exchange messages with stay in memory until the app closes.',
       },
     ],
   },
