@@ -160,6 +160,7 @@ export const scenes = {
     await getInboxRows(phone, sender.number).click();
     await capture(phone, 'message-opening');
     await phone.controls.setAppState('background');
+    await phone.network.restore();
     await phone.controls.setAppState('active');
     await phone.waitForText('Still unread');
     await capture(phone, 'message-locked');
@@ -169,7 +170,6 @@ export const scenes = {
       'the envelope is gone',
       async () => !(await getEnvelopeReference(id).get()).exists,
     );
-    await phone.network.restore();
     await phone.tap('Open message');
     await phone.waitForText('This message is gone');
     await capture(phone, 'message-gone');
