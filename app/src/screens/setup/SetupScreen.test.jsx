@@ -20,9 +20,13 @@ test('shows progress while the registry is answering', async () => {
 
 test.each([
   [ERROR_CODES.noConnection, 'No connection'],
-  [ERROR_CODES.poolExhausted, /^Every number is taken/],
+  [ERROR_CODES.timeout, 'That took too long. Try again.'],
+  [ERROR_CODES.poolExhausted, /^Every number is taken.*Try again tomorrow/],
+  [ERROR_CODES.rateLimited, "That's the limit for now. Try again in 5 hours."],
 ])('names the cause when registration fails with %s', async (code, expectedText) => {
-  await renderFirstLaunch(({ network }) => network.failNext('registerDevice', code));
+  await renderFirstLaunch(({ network }) =>
+    network.failNext('registerDevice', code, { retryAfterSeconds: 5 * 3_600 }),
+  );
 
   expect(await screen.findByText("Can't get a number, retry")).toBeOnTheScreen();
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

@@ -24,7 +24,7 @@ export const loadBlocks = () => async (dispatch, getState, services) => {
 
 /**
  * Sends the pending action of `number`, and resolves whether the server confirmed it. If not, the
- * action stays pending and is sent again at the start of each session.
+ * action stays pending and is sent again every minute and at the start of each session.
  *
  * @throws {FivelineError} `rate-limited`, or a final refusal, which also removes the entry.
  */
