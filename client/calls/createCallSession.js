@@ -132,15 +132,16 @@ export function createCallSession(dependencies, { initialCall, closeRoom, onChan
       }
     },
 
-    /** Accepts an incoming call, or closes `stream` if the call is no longer ringing. */
-    acceptCall(stream) {
-      if (call.state !== 'ringing') {
+    /** Accepts an incoming call, or closes `stream` if the call no longer needs it. */
+    async acceptCall(stream) {
+      if (call.state !== 'ringing' || microphone) {
         webRtc.closeMicrophone(stream);
         return;
       }
       attachMicrophone(stream);
-      link?.startAudio();
-      room.markAccepted();
+      // The offer leaves first, because rendering the next screen blocks the thread.
+      if (link) await link.startAudio();
+      room?.markAccepted();
       dispatchEvent({ type: 'accepted' });
     },
 

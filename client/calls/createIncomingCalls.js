@@ -45,6 +45,7 @@ export function createIncomingCalls(dependencies) {
   function replaceOutgoingCall(outgoingSession, invitation) {
     const session = joinCall(invitation);
     session.dispatchEvent({ type: 'muteChanged', isMuted: outgoingSession.getCall().isMuted });
+    // A session has no link before its handshake, so it leaves `ringing` synchronously.
     session.acceptCall(outgoingSession.detachMicrophone());
     activeCall.setSession(session);
     outgoingSession.dispatchEvent({ type: 'endedByUser' });

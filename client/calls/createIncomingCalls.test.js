@@ -49,6 +49,31 @@ describe('acceptCall', () => {
     expectEnded(calleeApp, 'cancelled');
   });
 
+  test('sends the offer of audio before it reports the new state', async ({
+    callerApp,
+    calleeApp,
+  }) => {
+    await ringCallee(callerApp, calleeApp);
+    const send = vi.spyOn(calleeApp.webRtc.peerConnections[0].dataChannel, 'send');
+    const onCallChange = vi.fn();
+    calleeApp.engine.subscribe(onCallChange);
+
+    await acceptCall(calleeApp);
+
+    expect(send).toHaveBeenCalledBefore(onCallChange);
+  });
+
+  test('keeps one microphone if the user also dials the caller', async ({
+    callerApp,
+    calleeApp,
+  }) => {
+    await ringCallee(callerApp, calleeApp);
+
+    await Promise.all([acceptCall(calleeApp), ringCallee(calleeApp, callerApp)]);
+
+    expectConnected(callerApp, calleeApp);
+  });
+
   test('ends when it crosses a cancellation', async ({ callerApp, calleeApp }) => {
     await ringCallee(callerApp, calleeApp);
     await setOnline(calleeApp, false);

@@ -66,7 +66,7 @@ export function createOutgoingCalls({ sodium, webRtc, activeCall, roomRequests, 
     } else if (!session) {
       await ringPeer(request, microphone);
     } else if (isRingingWithPeer(session.getCall(), 'incoming', request.peer)) {
-      session.acceptCall(microphone);
+      await session.acceptCall(microphone);
     } else {
       webRtc.closeMicrophone(microphone);
       throw createCallInProgressError();

@@ -46,6 +46,7 @@ export function createPeerLink(webRtc, options) {
 
   function enqueueTask(task) {
     taskQueue = taskQueue.then(() => (isClosed ? undefined : task())).catch(onError);
+    return taskQueue;
   }
 
   function sendDataChannelSignal(signal) {
@@ -134,6 +135,7 @@ export function createPeerLink(webRtc, options) {
     },
 
     receiveServerSignal: (signal) => receiveSignal(signal, 'server'),
+    /** Resolves once the offer of audio is sent, or is found to have to wait. Never rejects. */
     startAudio: () => enqueueTask(offerAudioIfReady),
     restartIce,
     sendHangUp: (endReason) => sendDataChannelSignal({ type: 'hangUp', endReason }),
