@@ -1,14 +1,14 @@
 import { Provider } from 'react-redux';
 
 import { ServicesContext } from './context/ServicesContext';
-import AppShell from './navigation/AppShell';
+import AppRoot from './navigation/AppRoot';
 
 /** @param {ReturnType<import('./createApp').createApp>} props */
 export default function App({ services, store }) {
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <AppShell />
+        <AppRoot />
       </Provider>
     </ServicesContext>
   );

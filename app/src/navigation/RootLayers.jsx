@@ -6,10 +6,10 @@ import Layer from '../components/ui/Layer';
 import SheetHost from '../components/ui/SheetHost';
 import ToastHost from '../components/ui/ToastHost';
 import CallOverlay from '../screens/call/CallOverlay';
+import RecoveryScreen from '../screens/recovery/RecoveryScreen';
 import SetupScreen from '../screens/setup/SetupScreen';
 import { selectCall, selectIsCallMinimized } from '../store/call/callSlice';
 import { selectHasNumber } from '../store/identity/identitySlice';
-import RecoveryScreen from './RecoveryScreen';
 import RootNavigator from './RootNavigator';
 
 function selectIsCallScreenShown(state) {

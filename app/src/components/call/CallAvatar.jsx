@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { usePeerAudioLevel } from '../../hooks/usePeerAudioLevel';
+import { usePeerAudioLevel } from '../../hooks/call/usePeerAudioLevel';
 import { applyOpacity, colors, opacities, radii } from '../../theme/tokens';
 import NumberAvatar from '../ui/NumberAvatar';
 import Rings, { RINGS_CONTENT_RATIO } from '../ui/Rings';

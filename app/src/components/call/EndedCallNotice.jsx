@@ -5,8 +5,8 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useBlockCaller } from '../../hooks/useBlockCaller';
-import { usePlaceCall } from '../../hooks/usePlaceCall';
+import { useBlockCaller } from '../../hooks/blocks/useBlockCaller';
+import { usePlaceCall } from '../../hooks/call/usePlaceCall';
 import { selectBlockEntry } from '../../store/blocks/blocksSlice';
 import { selectNumberState } from '../../store/identity/identitySlice';
 import { endedCallNoticeDismissed } from '../../store/notices/noticesSlice';

@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
 
-import { SAVE_FAILURE_TEXT } from '../../hooks/useSaveNumber';
+import { SAVE_FAILURE_TEXT } from '../../hooks/phonebook/useSaveNumber';
 import { addPhonebookEntry } from '../../store/phonebook/phonebookThunks';
-import NumberEntrySheet from './NumberEntrySheet';
+import NumberEntrySheet from '../ui/NumberEntrySheet';
 
 export default function AddNumberSheet() {
   const dispatch = useDispatch();

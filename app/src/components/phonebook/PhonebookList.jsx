@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
+import { useBlockNumber } from '../../hooks/blocks/useBlockNumber';
+import { usePhonebookActions } from '../../hooks/phonebook/usePhonebookActions';
 import { useActionMenu } from '../../hooks/useActionMenu';
-import { useBlockNumber } from '../../hooks/useBlockNumber';
-import { usePhonebookActions } from '../../hooks/usePhonebookActions';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useSelector } from 'react-redux';
 
-import { usePlaceCall } from '../../hooks/usePlaceCall';
+import { usePlaceCall } from '../../hooks/call/usePlaceCall';
 import { selectChangedKey } from '../../store/keys/keysSlice';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';

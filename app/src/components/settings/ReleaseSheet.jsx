@@ -10,8 +10,8 @@ import { releaseNumber } from '../../store/identity/identityThunks';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import ListRow from '../ui/ListRow';
+import RequestButton from '../ui/RequestButton';
 import SheetLayout from '../ui/SheetLayout';
-import RequestButton from './RequestButton';
 
 // The button appears where the user has just tapped, and a release cannot be undone.
 const DOUBLE_TAP_GUARD_MS = 600;

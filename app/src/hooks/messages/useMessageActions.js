@@ -7,9 +7,9 @@ import { useStore } from 'react-redux';
 import { showToast } from '../../components/ui/showToast';
 import { selectUnreadHeaders } from '../../store/messages/messagesSlice';
 import { deleteMessages } from '../../store/messages/messagesThunks';
+import { useBlockNumber } from '../blocks/useBlockNumber';
 import { useActionMenu } from '../useActionMenu';
 import { useAsyncAction } from '../useAsyncAction';
-import { useBlockNumber } from '../useBlockNumber';
 import { useConfirmation } from '../useConfirmation';
 
 /** What the user can do about a message and its sender, from an inbox row and from Message view. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { showToast } from '../../components/ui/showToast';
+import { useRecipientKey } from '../keys/useRecipientKey';
 import { useAsyncAction } from '../useAsyncAction';
-import { useRecipientKey } from '../useRecipientKey';
 import { useServices } from '../useServices';
 
 /** `sendDraft({ to, text, image })` warns first if the recipient's key has changed. */

@@ -4,12 +4,12 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useDispatch, useSelector } from 'react-redux';
 
+import CallLayout from '../../components/call/CallLayout';
 import VerificationCode from '../../components/call/VerificationCode';
 import RoundButton from '../../components/ui/RoundButton';
 import { useBackButton } from '../../hooks/useBackButton';
 import { callMinimized, selectAudioRoute } from '../../store/call/callSlice';
 import { endCall, toggleMute, toggleSpeaker } from '../../store/call/callThunks';
-import CallLayout from './CallLayout';
 
 function CallSwitch({ isOn, ...buttonProps }) {
   return (

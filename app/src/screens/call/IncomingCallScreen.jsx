@@ -4,14 +4,14 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useDispatch, useStore } from 'react-redux';
 
 import CallErrorText from '../../components/call/CallErrorText';
+import CallLayout from '../../components/call/CallLayout';
 import Button from '../../components/ui/Button';
 import RoundButton from '../../components/ui/RoundButton';
+import { useBlockCaller } from '../../hooks/blocks/useBlockCaller';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useBlockCaller } from '../../hooks/useBlockCaller';
 import { selectCall } from '../../store/call/callSlice';
 import { acceptCall, endCall } from '../../store/call/callThunks';
-import CallLayout from './CallLayout';
 
 export default function IncomingCallScreen({ call }) {
   const dispatch = useDispatch();

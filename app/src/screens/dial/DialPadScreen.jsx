@@ -6,17 +6,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
+import DialDisplay from '../../components/dial/DialDisplay';
+import DialStatus from '../../components/dial/DialStatus';
+import Keypad, { KEY_GAP_RATIO } from '../../components/dial/Keypad';
 import RoundButton from '../../components/ui/RoundButton';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import { usePlaceCall } from '../../hooks/usePlaceCall';
-import { useSaveNumber } from '../../hooks/useSaveNumber';
+import { usePlaceCall } from '../../hooks/call/usePlaceCall';
+import { useDialedNumber } from '../../hooks/dial/useDialedNumber';
+import { useSaveNumber } from '../../hooks/phonebook/useSaveNumber';
 import { selectIsOnline } from '../../store/device/deviceSlice';
 import { sizes, spacing } from '../../theme/tokens';
-import DialDisplay from './DialDisplay';
-import DialStatus from './DialStatus';
-import Keypad, { KEY_GAP_RATIO } from './Keypad';
-import { useDialledNumber } from './useDialledNumber';
 
 /** The height of all but the round buttons: header, digits, status, labels and padding. */
 const FIXED_CONTENT_HEIGHT = 226;
@@ -34,7 +34,7 @@ export default function DialPadScreen({ navigation }) {
   const isOnline = useSelector(selectIsOnline);
   const keySize = useKeySize();
   const saveNumber = useSaveNumber();
-  const { digits, error, setError, enterText, pasteText } = useDialledNumber();
+  const { digits, error, setError, enterText, pasteText } = useDialedNumber();
   // Digits left on the screen after a call would be a record of it.
   const call = usePlaceCall({
     onSuccess: (isPlaced) => isPlaced && enterText(''),

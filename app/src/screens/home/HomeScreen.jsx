@@ -5,6 +5,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import HomeNotices from '../../components/home/HomeNotices';
+import OwnNumberCard from '../../components/home/OwnNumberCard';
+import WebsiteRow from '../../components/home/WebsiteRow';
 import AppText from '../../components/ui/AppText';
 import Badge from '../../components/ui/Badge';
 import Bars from '../../components/ui/Bars';
@@ -15,9 +18,6 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import { selectUnreadCount } from '../../store/messages/messagesSlice';
 import { selectPhonebookEntries } from '../../store/phonebook/phonebookSlice';
 import { maxFontScales, sizes, spacing } from '../../theme/tokens';
-import HomeNotices from './HomeNotices';
-import OwnNumberCard from './OwnNumberCard';
-import WebsiteRow from './WebsiteRow';
 
 function HomeHeader() {
   return (

@@ -24,11 +24,11 @@ import NumberField from '../../components/ui/NumberField';
 import OfflineBanner from '../../components/ui/OfflineBanner';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { usePrefetchKey } from '../../hooks/keys/usePrefetchKey';
 import { useCaptureBlock } from '../../hooks/messages/useCaptureBlock';
 import { useDiscardConfirmation } from '../../hooks/messages/useDiscardConfirmation';
 import { useDraftImage } from '../../hooks/messages/useDraftImage';
 import { useSendDraft } from '../../hooks/messages/useSendDraft';
-import { usePrefetchKey } from '../../hooks/usePrefetchKey';
 import { useSheet } from '../../hooks/useSheet';
 import { selectIsOnline } from '../../store/device/deviceSlice';
 

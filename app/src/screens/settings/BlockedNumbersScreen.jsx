@@ -3,9 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDispatch, useSelector } from 'react-redux';
 
-import BlockedNumberRow from '../../components/settings/BlockedNumberRow';
-import { BLOCK_EFFECT_TEXT } from '../../components/settings/blockFeedback';
-import BlockNumberSheet from '../../components/settings/BlockNumberSheet';
+import BlockedNumberRow from '../../components/blocks/BlockedNumberRow';
+import { BLOCK_EFFECT_TEXT } from '../../components/blocks/blockFeedback';
+import BlockNumberSheet from '../../components/blocks/BlockNumberSheet';
 import AppText from '../../components/ui/AppText';
 import Banner from '../../components/ui/Banner';
 import Card from '../../components/ui/Card';

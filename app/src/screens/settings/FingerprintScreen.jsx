@@ -1,9 +1,9 @@
 import { useSelector } from 'react-redux';
 
-import ComparisonSteps from '../../components/settings/ComparisonSteps';
+import ComparisonSteps from '../../components/keys/ComparisonSteps';
+import KeyOwner from '../../components/keys/KeyOwner';
+import PeerFingerprint from '../../components/keys/PeerFingerprint';
 import FingerprintCard from '../../components/settings/FingerprintCard';
-import KeyOwner from '../../components/settings/KeyOwner';
-import PeerFingerprint from '../../components/settings/PeerFingerprint';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { selectIdentity } from '../../store/identity/identitySlice';

@@ -3,6 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import SetupProgress from '../../components/setup/SetupProgress';
 import AppText from '../../components/ui/AppText';
 import Bars from '../../components/ui/Bars';
 import Button from '../../components/ui/Button';
@@ -13,7 +14,6 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { selectIdentity } from '../../store/identity/identitySlice';
 import { startIdentity } from '../../store/identity/identityThunks';
 import { spacing } from '../../theme/tokens';
-import SetupProgress from './SetupProgress';
 
 const WELCOME_TEXT = {
   title: 'A number.\nNothing else.',

@@ -11,9 +11,9 @@ import { sizes, spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
+import RequestButton from '../ui/RequestButton';
 import SheetLayout from '../ui/SheetLayout';
 import { showToast } from '../ui/showToast';
-import RequestButton from './RequestButton';
 
 export default function ReserveSheet() {
   const dispatch = useDispatch();

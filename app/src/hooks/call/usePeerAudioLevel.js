@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
-import { selectAppState } from '../store/device/deviceSlice';
-import { useServices } from './useServices';
+import { selectAppState } from '../../store/device/deviceSlice';
+import { useServices } from '../useServices';
 
 const POLL_INTERVAL_MS = 120;
 

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 
 import { blockNumber } from '../../store/blocks/blocksThunks';
-import NumberEntrySheet from '../phonebook/NumberEntrySheet';
+import NumberEntrySheet from '../ui/NumberEntrySheet';
 import { BLOCK_EFFECT_TEXT, BLOCK_FAILURE_TEXT, showBlockToast } from './blockFeedback';
 
 export default function BlockNumberSheet() {

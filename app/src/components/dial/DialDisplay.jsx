@@ -1,9 +1,9 @@
 import { NUMBER_LENGTH } from '@fiveline/contract/limits.js';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/ui/AppText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, spacing, textStyles } from '../../theme/tokens';
+import AppText from '../ui/AppText';
 
 const DIGIT_INDEXES = Array.from({ length: NUMBER_LENGTH }, (_, index) => index);
 

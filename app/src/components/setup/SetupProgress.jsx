@@ -2,11 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hash from 'lucide-react-native/icons/hash';
 
-import Card from '../../components/ui/Card';
-import IconTile from '../../components/ui/IconTile';
-import ListRow from '../../components/ui/ListRow';
-import Spinner from '../../components/ui/Spinner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import Card from '../ui/Card';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import Spinner from '../ui/Spinner';
 
 const PENDING_TILE = <IconTile icon={() => <Spinner />} />;
 const FAILED_STEP = { icon: CircleAlert, tone: 'destructive' };

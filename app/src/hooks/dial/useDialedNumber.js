@@ -2,15 +2,15 @@ import { NUMBER_ERROR_TEXT } from '@fiveline/client/presentation/numberText.js';
 import { parseNumber } from '@fiveline/contract/parseNumber.js';
 import { useState } from 'react';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { usePrefetchKey } from '../../hooks/usePrefetchKey';
-import { useServices } from '../../hooks/useServices';
+import { usePrefetchKey } from '../keys/usePrefetchKey';
+import { useAsyncAction } from '../useAsyncAction';
+import { useServices } from '../useServices';
 
 /**
  * The digits on the Dial pad. Refused input leaves them unchanged.
  * `error` is an `Error`, or `{ text }` for refused input, and the next accepted input clears it.
  */
-export function useDialledNumber() {
+export function useDialedNumber() {
   const { clipboard } = useServices();
   const [digits, setDigits] = useState('');
   const [error, setError] = useState(null);

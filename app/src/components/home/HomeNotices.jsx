@@ -2,14 +2,14 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Moon from 'lucide-react-native/icons/moon';
 import { useDispatch, useSelector } from 'react-redux';
 
-import Banner from '../../components/ui/Banner';
-import OfflineBanner from '../../components/ui/OfflineBanner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { selectNotificationPermission } from '../../store/device/deviceSlice';
 import { requestNotificationPermission } from '../../store/device/deviceThunks';
 import { selectNumberState } from '../../store/identity/identitySlice';
 import { updateReachability } from '../../store/identity/identityThunks';
+import Banner from '../ui/Banner';
+import OfflineBanner from '../ui/OfflineBanner';
 
 /** One banner for each reason why a call would not reach this phone. */
 export default function HomeNotices() {

@@ -4,9 +4,9 @@ import { useState } from 'react';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSheet } from '../../hooks/useSheet';
-import Button from '../ui/Button';
-import NumberField from '../ui/NumberField';
-import SheetLayout from '../ui/SheetLayout';
+import Button from './Button';
+import NumberField from './NumberField';
+import SheetLayout from './SheetLayout';
 
 /** Asks for one number. It closes once `onSubmit(number)` resolves, and shows its rejection. */
 export default function NumberEntrySheet({

@@ -2,13 +2,13 @@ import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { showToast } from '../components/ui/showToast';
+import { showToast } from '../../components/ui/showToast';
 import {
   deletePhonebookEntry,
   movePhonebookEntry,
   restorePhonebookEntry,
-} from '../store/phonebook/phonebookThunks';
-import { useAsyncAction } from './useAsyncAction';
+} from '../../store/phonebook/phonebookThunks';
+import { useAsyncAction } from '../useAsyncAction';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 

@@ -2,12 +2,12 @@ import { WEB_CALLER } from '@fiveline/contract/fields.js';
 import GlobeOff from 'lucide-react-native/icons/globe-off';
 import { useDispatch } from 'react-redux';
 
-import { showToast } from '../components/ui/showToast';
-import { updateReachability } from '../store/identity/identityThunks';
-import { useAsyncAction } from './useAsyncAction';
+import { showToast } from '../../components/ui/showToast';
+import { updateReachability } from '../../store/identity/identityThunks';
+import { useAsyncAction } from '../useAsyncAction';
+import { useConfirmation } from '../useConfirmation';
+import { useErrorToast } from '../useErrorToast';
 import { useBlockNumber } from './useBlockNumber';
-import { useConfirmation } from './useConfirmation';
-import { useErrorToast } from './useErrorToast';
 
 /**
  * Returns the props of a button that stops `peerNumber` from calling, once the user confirms. A web

@@ -1,9 +1,9 @@
 import { ERROR_CODES } from '@fiveline/contract/errors.js';
 import { useDispatch } from 'react-redux';
 
-import KeyChangeSheet from '../components/settings/KeyChangeSheet';
-import { getRecipientKey, trustKey } from '../store/keys/keysThunks';
-import { useSheet } from './useSheet';
+import KeyChangeSheet from '../../components/keys/KeyChangeSheet';
+import { getRecipientKey, trustKey } from '../../store/keys/keysThunks';
+import { useSheet } from '../useSheet';
 
 /**
  * Returns `runWithRecipientKey(number, sendRequest)`, which calls `sendRequest(publicKey)` with a

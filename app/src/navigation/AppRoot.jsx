@@ -9,15 +9,15 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useDispatch, useSelector } from 'react-redux';
 
 import PrivacyOverlay from '../components/ui/PrivacyOverlay';
+import RecoveryScreen from '../screens/recovery/RecoveryScreen';
 import { endCall } from '../store/call/callThunks';
 import { selectAppState } from '../store/device/deviceSlice';
 import { fontAssets } from '../theme/fonts';
 import { colors } from '../theme/tokens';
-import RecoveryScreen from './RecoveryScreen';
 import RootLayers from './RootLayers';
 
 /** The root of the UI. The entry point supplies the safe-area context. */
-export default function AppShell() {
+export default function AppRoot() {
   const dispatch = useDispatch();
   const isActive = useSelector(selectAppState) === 'active';
   const [areFontsLoaded, fontError] = useFonts(fontAssets);

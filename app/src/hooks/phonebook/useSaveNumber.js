@@ -1,9 +1,9 @@
 import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import { useDispatch } from 'react-redux';
 
-import { showToast } from '../components/ui/showToast';
-import { addPhonebookEntry } from '../store/phonebook/phonebookThunks';
-import { useAsyncAction } from './useAsyncAction';
+import { showToast } from '../../components/ui/showToast';
+import { addPhonebookEntry } from '../../store/phonebook/phonebookThunks';
+import { useAsyncAction } from '../useAsyncAction';
 
 export const SAVE_FAILURE_TEXT = "Couldn't save this number. Try again.";
 

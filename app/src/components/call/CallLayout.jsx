@@ -4,14 +4,14 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
-import CallAvatar from '../../components/call/CallAvatar';
-import CallStatus from '../../components/call/CallStatus';
-import KeyChangeWarning from '../../components/call/KeyChangeWarning';
-import AppText from '../../components/ui/AppText';
-import IconButton from '../../components/ui/IconButton';
-import Screen from '../../components/ui/Screen';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { colors, maxFontScales, sizes, spacing } from '../../theme/tokens';
+import AppText from '../ui/AppText';
+import IconButton from '../ui/IconButton';
+import Screen from '../ui/Screen';
+import CallAvatar from './CallAvatar';
+import CallStatus from './CallStatus';
+import KeyChangeWarning from './KeyChangeWarning';
 
 function CallHeader({ onMinimize }) {
   return (

@@ -3,11 +3,11 @@ import Globe from 'lucide-react-native/icons/globe';
 import GlobeOff from 'lucide-react-native/icons/globe-off';
 import { useSelector } from 'react-redux';
 
-import IconButton from '../../components/ui/IconButton';
-import ListRow from '../../components/ui/ListRow';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useServices } from '../../hooks/useServices';
 import { selectNumberState } from '../../store/identity/identitySlice';
+import IconButton from '../ui/IconButton';
+import ListRow from '../ui/ListRow';
 
 export default function WebsiteRow() {
   const { websiteAddress } = useServices().config;

@@ -1,7 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
-import EmptyState from '../components/ui/EmptyState';
-import Screen from '../components/ui/Screen';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
 
 /** Replaces a tree that failed to render. It never shows the error, which could hold content. */
 export default function RecoveryScreen({ resetErrorBoundary }) {

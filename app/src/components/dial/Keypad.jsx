@@ -2,10 +2,10 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Delete from 'lucide-react-native/icons/delete';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/ui/AppText';
-import Touchable from '../../components/ui/Touchable';
 import { useServices } from '../../hooks/useServices';
 import { colors, radii } from '../../theme/tokens';
+import AppText from '../ui/AppText';
+import Touchable from '../ui/Touchable';
 
 /** The space between rows, as a fraction of the size of a key. */
 export const KEY_GAP_RATIO = 0.2;

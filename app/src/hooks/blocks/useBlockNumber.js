@@ -8,10 +8,10 @@ import {
   BLOCK_EFFECT_TEXT,
   BLOCK_FAILURE_TEXT,
   showBlockToast,
-} from '../components/settings/blockFeedback';
-import { showToast } from '../components/ui/showToast';
-import { blockNumber } from '../store/blocks/blocksThunks';
-import { useConfirmation } from './useConfirmation';
+} from '../../components/blocks/blockFeedback';
+import { showToast } from '../../components/ui/showToast';
+import { blockNumber } from '../../store/blocks/blocksThunks';
+import { useConfirmation } from '../useConfirmation';
 
 /**
  * Returns `confirmAndBlockNumber(number)`, which reports its outcome in a toast and never rejects.

@@ -2,11 +2,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import CallErrorText from '../../components/call/CallErrorText';
-import AppText from '../../components/ui/AppText';
-import ErrorText from '../../components/ui/ErrorText';
 import { selectIsOnline } from '../../store/device/deviceSlice';
 import { colors, sizes, spacing } from '../../theme/tokens';
+import CallErrorText from '../call/CallErrorText';
+import AppText from '../ui/AppText';
+import ErrorText from '../ui/ErrorText';
 
 function StatusText({ error, isEmpty }) {
   const isOnline = useSelector(selectIsOnline);

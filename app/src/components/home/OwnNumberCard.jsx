@@ -5,11 +5,6 @@ import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import ReserveSheet from '../../components/settings/ReserveSheet';
-import AppText from '../../components/ui/AppText';
-import Bars from '../../components/ui/Bars';
-import Button from '../../components/ui/Button';
-import Glow from '../../components/ui/Glow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useErrorToast } from '../../hooks/useErrorToast';
@@ -18,7 +13,12 @@ import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
 import { selectNumberState, selectOwnNumber } from '../../store/identity/identitySlice';
 import { applyOpacity, colors, radii, spacing } from '../../theme/tokens';
+import AppText from '../ui/AppText';
+import Bars from '../ui/Bars';
+import Button from '../ui/Button';
+import Glow from '../ui/Glow';
 import NumberStatus from './NumberStatus';
+import ReserveSheet from './ReserveSheet';
 
 const GLOW_ELLIPSES = [{ cx: 50, cy: -8, rx: 130, ry: 62, opacity: 0.16 }];
 

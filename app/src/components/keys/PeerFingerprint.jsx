@@ -10,6 +10,7 @@ import { useOnlineRequest } from '../../hooks/useOnlineRequest';
 import { selectIsOnline } from '../../store/device/deviceSlice';
 import { selectChangedKey, selectPinnedKey } from '../../store/keys/keysSlice';
 import { lookUpKey, trustKey } from '../../store/keys/keysThunks';
+import FingerprintCard from '../settings/FingerprintCard';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
@@ -17,7 +18,6 @@ import ErrorText from '../ui/ErrorText';
 import { showToast } from '../ui/showToast';
 import Spinner from '../ui/Spinner';
 import ComparisonSteps from './ComparisonSteps';
-import FingerprintCard from './FingerprintCard';
 import KeyOwner from './KeyOwner';
 
 const PEER_KEY_STEPS = [

@@ -2,8 +2,8 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/ui/AppText';
 import { applyOpacity, colors, radii, sizes, spacing } from '../../theme/tokens';
+import AppText from '../ui/AppText';
 
 const STATUS_APPEARANCES = {
   temporary: { label: 'Temporary', Icon: Hourglass, color: 'warning' },

@@ -3,8 +3,8 @@ import { ERROR_CODES } from '@fiveline/contract/errors.js';
 import { useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../../store/device/deviceSlice';
-import Button from '../ui/Button';
-import ErrorText from '../ui/ErrorText';
+import Button from './Button';
+import ErrorText from './ErrorText';
 
 /** Runs `request`, a result of `useAsyncAction`, and shows why it failed or cannot run. */
 export default function RequestButton({ request, failureText, isDisabled, ...buttonProps }) {

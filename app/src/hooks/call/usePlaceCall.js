@@ -1,9 +1,9 @@
 import { useDispatch } from 'react-redux';
 
-import { placeCall } from '../store/call/callThunks';
-import { useAsyncAction } from './useAsyncAction';
-import { useErrorToast } from './useErrorToast';
-import { useRecipientKey } from './useRecipientKey';
+import { placeCall } from '../../store/call/callThunks';
+import { useRecipientKey } from '../keys/useRecipientKey';
+import { useAsyncAction } from '../useAsyncAction';
+import { useErrorToast } from '../useErrorToast';
 
 /** Calls a number once its key is checked. A failure shows as a toast unless `onError` is given. */
 export function usePlaceCall({ onSuccess, onError } = {}) {

@@ -3,10 +3,10 @@ import { NUMBER_LENGTH } from '@fiveline/contract/limits.js';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectIsOnline } from '../store/device/deviceSlice';
-import { selectOwnNumber } from '../store/identity/identitySlice';
-import { selectPinnedKey } from '../store/keys/keysSlice';
-import { useServices } from './useServices';
+import { selectIsOnline } from '../../store/device/deviceSlice';
+import { selectOwnNumber } from '../../store/identity/identitySlice';
+import { selectPinnedKey } from '../../store/keys/keysSlice';
+import { useServices } from '../useServices';
 
 function selectNeedsLookup(state, digits) {
   return (
