@@ -1,14 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { selectPinnedKey } from '../../store/keys/keysSlice';
+import { useHasKeyChanged } from '../../hooks/keys/useHasKeyChanged';
 import Banner from '../ui/Banner';
 
 /** Renders nothing unless the peer's key differs from the one pinned for the number. */
 export default function KeyChangeWarning({ call: { peerNumber, peerPublicKey } }) {
-  const pinnedKey = useSelector((state) => selectPinnedKey(state, peerNumber));
-  if (pinnedKey === null || pinnedKey === peerPublicKey) return null;
+  const hasKeyChanged = useHasKeyChanged(peerNumber, peerPublicKey);
+  if (!hasKeyChanged) return null;
 
   return (
     <View style={styles.warning}>

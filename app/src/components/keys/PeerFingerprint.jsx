@@ -5,6 +5,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useHasKeyChanged } from '../../hooks/keys/useHasKeyChanged';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOnlineRequest } from '../../hooks/useOnlineRequest';
 import { selectIsOnline } from '../../store/device/deviceSlice';
@@ -57,7 +58,7 @@ export default function PeerFingerprint({ number, senderPublicKey }) {
   const pinnedKey = useSelector((state) => selectPinnedKey(state, number));
   const changedKey = useSelector((state) => selectChangedKey(state, number));
   const publicKey = senderPublicKey ?? changedKey ?? pinnedKey;
-  const isChanged = pinnedKey !== null && publicKey !== pinnedKey;
+  const hasKeyChanged = useHasKeyChanged(number, publicKey);
 
   const lookup = useOnlineRequest(() => senderPublicKey ?? dispatch(lookUpKey(number)));
   const trust = useAsyncAction(() => dispatch(trustKey({ number, publicKey })), {
@@ -76,7 +77,7 @@ export default function PeerFingerprint({ number, senderPublicKey }) {
           message="This is the key of its last holder."
         />
       )}
-      {isChanged && (
+      {hasKeyChanged && (
         <Banner
           icon={ShieldAlert}
           title="This number's key changed"
@@ -84,11 +85,11 @@ export default function PeerFingerprint({ number, senderPublicKey }) {
         />
       )}
       <FingerprintCard
-        label={isChanged ? 'New fingerprint' : 'Their fingerprint'}
+        label={hasKeyChanged ? 'New fingerprint' : 'Their fingerprint'}
         publicKey={publicKey}
       />
       <ComparisonSteps steps={PEER_KEY_STEPS} />
-      {isChanged && (
+      {hasKeyChanged && (
         <>
           <ErrorText isCentered>{trust.error && "Couldn't save the new key. Try again."}</ErrorText>
           <Button label="Trust new key" isLoading={trust.isPending} onPress={trust.runAction} />

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useHasKeyChanged } from '../../hooks/messages/useHasKeyChanged';
+import { useHasKeyChanged } from '../../hooks/keys/useHasKeyChanged';
 import { useBiometricLabels } from '../../hooks/useBiometricLabels';
 import { selectServerTime } from '../../store/messages/messagesSlice';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
@@ -20,7 +20,7 @@ export const KEY_CHANGED_TEXT = getErrorText({ code: ERROR_CODES.keyChanged });
 /** The list recycles rows, so each draws its own part of the surrounding card. */
 export default function InboxRow({ header, isFirst, isLast, onOpen, onOpenMenu }) {
   const { name: methodName, icon: MethodIcon } = useBiometricLabels();
-  const hasKeyChanged = useHasKeyChanged(header);
+  const hasKeyChanged = useHasKeyChanged(header.from, header.senderPublicKey);
   const timeText = formatRelativeSentTime(header.sentAt, useSelector(selectServerTime));
   const labelParts = [`Message from ${header.from}`, timeText, hasKeyChanged && KEY_CHANGED_TEXT];
 

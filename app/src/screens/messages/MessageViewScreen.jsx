@@ -18,7 +18,7 @@ import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import { useHasKeyChanged } from '../../hooks/messages/useHasKeyChanged';
+import { useHasKeyChanged } from '../../hooks/keys/useHasKeyChanged';
 import { useMessageActions } from '../../hooks/messages/useMessageActions';
 import { useOpenMessage } from '../../hooks/messages/useOpenMessage';
 import { selectHeader } from '../../store/messages/messagesSlice';
@@ -39,7 +39,7 @@ export default function MessageViewScreen({ navigation, route }) {
 
 function MessageView({ header, navigation }) {
   const { status, message, error, retryOpening } = useOpenMessage(header);
-  const hasKeyChanged = useHasKeyChanged(header);
+  const hasKeyChanged = useHasKeyChanged(header.from, header.senderPublicKey);
   const [isImageExpanded, setIsImageExpanded] = useState(false);
   const { openMessageMenu, compareKeys, deleteMessage } = useMessageActions({
     onDeleted: (ids) => ids.includes(header.id) && navigation.goBack(),

@@ -29,7 +29,9 @@ export const keysSlice = createSlice({
 export const { keysObserved, keyTrusted } = keysSlice.actions;
 
 /** @param {{ number: string, publicKey: string }} key */
-export const keyObserved = (key) => keysObserved([key]);
+export function keyObserved(key) {
+  return keysObserved([key]);
+}
 
 /** The phonebook's key for `number`, else the first one seen or trusted since launch, else `null`. */
 export function selectPinnedKey(state, number) {
