@@ -1,9 +1,9 @@
-import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { deleteHiddenBlock, unblockNumber } from '../../store/blocks/blocksThunks';
 import { sizes, spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';
@@ -29,10 +29,7 @@ export default function BlockedNumberRow({ number, blockId, pendingAction }) {
         if (isConfirmed) showToast(`${title} unblocked`, { tone: 'success' });
         else showToast(`${title} will be unblocked once Fiveline reconnects`, { tone: 'warning' });
       },
-      onError(error) {
-        const text = getErrorText(error, "Couldn't unblock this number. Try again.");
-        showToast(text, { tone: 'destructive' });
-      },
+      onError: useErrorToast("Couldn't unblock this number. Try again."),
     },
   );
 

@@ -1,15 +1,14 @@
 import { logError } from '@fiveline/client/logError.js';
-import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { selectIsOnline } from '../../store/device/deviceSlice';
 import { selectNumberState } from '../../store/identity/identitySlice';
 import { sendHeartbeat, updateReachability } from '../../store/identity/identityThunks';
 import { sizes, spacing } from '../../theme/tokens';
 import ListRow from '../ui/ListRow';
-import { showToast } from '../ui/showToast';
 import Spinner from '../ui/Spinner';
 import Toggle from '../ui/Toggle';
 
@@ -20,14 +19,14 @@ import Toggle from '../ui/Toggle';
  */
 export default function ReachabilityRow({ settingName, icon, title, onText, offText }) {
   const dispatch = useDispatch();
+  const showErrorToast = useErrorToast(`Couldn't change ${title}. Try again.`);
   const isOnline = useSelector(selectIsOnline);
   const isOn = useSelector(selectNumberState)?.[settingName];
   const isKnown = isOn !== undefined;
 
   const update = useAsyncAction((value) => dispatch(updateReachability({ [settingName]: value })), {
     onError(error) {
-      const text = getErrorText(error, `Couldn't change ${title}. Try again.`);
-      showToast(text, { tone: 'destructive' });
+      showErrorToast(error);
       // The server may have applied the change before its response was lost.
       dispatch(sendHeartbeat()).catch((cause) => logError('refreshReachability', cause));
     },

@@ -1,5 +1,4 @@
 import { logError } from '@fiveline/client/logError.js';
-import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import { FivelineError } from '@fiveline/contract/errors.js';
 import Ban from 'lucide-react-native/icons/ban';
 import { useDispatch } from 'react-redux';
@@ -9,9 +8,9 @@ import {
   BLOCK_FAILURE_TEXT,
   showBlockToast,
 } from '../../components/blocks/blockFeedback';
-import { showToast } from '../../components/ui/showToast';
 import { blockNumber } from '../../store/blocks/blocksThunks';
 import { useConfirmation } from '../useConfirmation';
+import { useErrorToast } from '../useErrorToast';
 
 /**
  * Returns `confirmAndBlockNumber(number)`, which reports its outcome in a toast and never rejects.
@@ -20,23 +19,24 @@ import { useConfirmation } from '../useConfirmation';
 export function useBlockNumber() {
   const dispatch = useDispatch();
   const requestConfirmation = useConfirmation();
+  const showErrorToast = useErrorToast(BLOCK_FAILURE_TEXT);
 
   return async function confirmAndBlockNumber(number) {
-    const isAccepted = await requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       icon: Ban,
       title: `Block ${number}?`,
       message: `${BLOCK_EFFECT_TEXT} You can unblock in Settings.`,
       confirmLabel: 'Block',
       isDestructive: true,
     });
-    if (!isAccepted) return false;
+    if (!isConfirmed) return false;
 
     try {
       showBlockToast(number, await dispatch(blockNumber(number)));
       return true;
     } catch (error) {
       if (!(error instanceof FivelineError)) logError('blockNumber', error);
-      showToast(getErrorText(error, BLOCK_FAILURE_TEXT), { tone: 'destructive' });
+      showErrorToast(error);
       return false;
     }
   };

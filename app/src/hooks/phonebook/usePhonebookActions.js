@@ -1,4 +1,3 @@
-import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
@@ -9,12 +8,9 @@ import {
   restorePhonebookEntry,
 } from '../../store/phonebook/phonebookThunks';
 import { useAsyncAction } from '../useAsyncAction';
+import { useErrorToast } from '../useErrorToast';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
-
-function createErrorHandler(fallbackText) {
-  return (error) => showToast(getErrorText(error, fallbackText), { tone: 'destructive' });
-}
 
 /** Deleting with undo, and reordering. `moveFailureCount` tells a dragged list to reset. */
 export function usePhonebookActions() {
@@ -23,7 +19,7 @@ export function usePhonebookActions() {
   const lastDeleteTimeRef = useRef(0);
 
   const restoration = useAsyncAction((entry) => dispatch(restorePhonebookEntry(entry)), {
-    onError: createErrorHandler("Couldn't bring that number back"),
+    onError: useErrorToast("Couldn't bring that number back"),
   });
 
   const deletion = useAsyncAction(
@@ -33,7 +29,7 @@ export function usePhonebookActions() {
         action: { label: 'Undo', onPress: () => restoration.runAction(entry) },
       });
     },
-    { onError: createErrorHandler("Couldn't delete that number. Try again.") },
+    { onError: useErrorToast("Couldn't delete that number. Try again.") },
   );
 
   const move = useAsyncAction(
