@@ -3,17 +3,17 @@ import Grip from 'lucide-react-native/icons/grip';
 import House from 'lucide-react-native/icons/house';
 import Mail from 'lucide-react-native/icons/mail';
 import Settings from 'lucide-react-native/icons/settings';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AppText from '../components/ui/AppText';
 import Badge from '../components/ui/Badge';
 import Touchable from '../components/ui/Touchable';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { selectUnreadCount } from '../store/messages/messagesSlice';
 import { applyOpacity, colors, radii, sizes, spacing } from '../theme/tokens';
 
 const TAB_ICON_SIZE = 22;
-const MIN_REGULAR_WIDTH = 360;
 
 function TabButton({ name, icon: Icon, isSelected, unreadCount = 0, onPress }) {
   const color = isSelected ? 'accent' : 'textSecondary';
@@ -41,7 +41,7 @@ function TabButton({ name, icon: Icon, isSelected, unreadCount = 0, onPress }) {
 
 export default function TabBar({ state, navigation, insets }) {
   const unreadCount = useSelector(selectUnreadCount);
-  const frameSize = useWindowDimensions().width < MIN_REGULAR_WIDTH ? 58 : 68;
+  const frameSize = useIsNarrowWindow() ? 58 : 68;
 
   function getTabProps(name) {
     return {

@@ -2,11 +2,12 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useSelector } from 'react-redux';
 
 import { usePlaceCall } from '../../hooks/call/usePlaceCall';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectChangedKey } from '../../store/keys/keysSlice';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';
@@ -14,12 +15,10 @@ import IconButton from '../ui/IconButton';
 import NumberAvatar from '../ui/NumberAvatar';
 import Touchable from '../ui/Touchable';
 
-const MIN_REGULAR_WINDOW_WIDTH = 360;
-
 export default function PhonebookRow({ number, onOpenMenu, onMessage, onDelete }) {
   const call = usePlaceCall();
   const hasChangedKey = useSelector((state) => selectChangedKey(state, number) !== null);
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isCompact = useIsNarrowWindow();
 
   return (
     <View style={styles.row}>
