@@ -1,10 +1,10 @@
 import Ban from 'lucide-react-native/icons/ban';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import Mail from 'lucide-react-native/icons/mail';
-import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useSheet } from '../../hooks/useSheet';
 import { releaseNumber } from '../../store/identity/identityThunks';
 import Button from '../ui/Button';
@@ -20,12 +20,7 @@ export default function ReleaseSheet({ number }) {
   const dispatch = useDispatch();
   const { closeSheet } = useSheet();
   const release = useAsyncAction(() => dispatch(releaseNumber()), { onSuccess: closeSheet });
-  const [isGuarded, setIsGuarded] = useState(true);
-
-  useEffect(() => {
-    const timerId = setTimeout(() => setIsGuarded(false), DOUBLE_TAP_GUARD_MS);
-    return () => clearTimeout(timerId);
-  }, []);
+  const isGuarded = !useHasElapsed(DOUBLE_TAP_GUARD_MS);
 
   return (
     <SheetLayout

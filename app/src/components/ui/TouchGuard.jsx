@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 
 const GUARD_DURATION_MS = 400;
 
@@ -8,12 +9,7 @@ const GUARD_DURATION_MS = 400;
  * such as the second of a double tap, then cannot press the control that has replaced its target.
  */
 export default function TouchGuard() {
-  const [isActive, setIsActive] = useState(true);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsActive(false), GUARD_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const isActive = !useHasElapsed(GUARD_DURATION_MS);
 
   return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
