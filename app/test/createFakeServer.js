@@ -8,7 +8,7 @@ import { ERROR_CODES, FivelineError } from '@fiveline/contract/errors.js';
 import { DAY_MS, MESSAGE_LIFETIME_DAYS, NUMBER_LIFETIME_DAYS } from '@fiveline/contract/limits.js';
 
 /** The numbers that the server assigns, in order. */
-export const TEST_NUMBERS = ['48271', '73059', '19406', '86235', '52918', '31337'];
+const TEST_NUMBERS = ['48271', '73059', '19406', '86235', '52918', '31337'];
 
 export function createServerError(code, options) {
   return new FivelineError(code, `The fake server refused with ${code}`, options);

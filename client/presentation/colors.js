@@ -20,7 +20,7 @@ export const colors = Object.freeze({
 
 export const avatarColors = ['#FF8A73', '#F5B96B', '#8FD6B4', '#7FC4F5', '#B9A4FF', '#F59BC4'];
 
-export const TINT_OPACITY = 0.12;
+const TINT_OPACITY = 0.12;
 
 /** Returns the six-digit hex `color` with an alpha channel of `opacity` (0 to 1). */
 export function applyOpacity(color, opacity = TINT_OPACITY) {

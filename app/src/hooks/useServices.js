@@ -1,8 +1,8 @@
-import { useContext } from 'react';
+import { use } from 'react';
 
 import { ServicesContext } from '../context/ServicesContext';
 
 /** @returns {ReturnType<import('../services/createServices').createServices>} */
 export function useServices() {
-  return useContext(ServicesContext);
+  return use(ServicesContext);
 }

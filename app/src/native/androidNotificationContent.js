@@ -11,7 +11,7 @@ import {
 } from 'react-native-notify-kit';
 
 export const INCOMING_CALL_ID = 'incoming-call';
-export const CALL_SERVICE_ID = 'call-service';
+const CALL_SERVICE_ID = 'call-service';
 export const MESSAGE_ID = 'message';
 
 const RINGTONE_RESOURCE = 'incallmanager_ringtone';

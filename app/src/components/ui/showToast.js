@@ -15,7 +15,3 @@ export function showToast(text, { tone = 'neutral', action } = {}) {
     visibilityTime: action ? ACTION_DURATION_MS : DURATION_MS,
   });
 }
-
-export function hideToast() {
-  Toast.hide();
-}
