@@ -71,10 +71,12 @@ describe.each(['create', 'update'])('on %s', (operation) => {
     ['allows', 'acceptedAt from the server clock', { acceptedAt: serverTimestamp() }],
     ['refuses', 'acceptedAt from the device clock', { acceptedAt: new Date(0) }],
     ['refuses', 'acceptedAt of null', { acceptedAt: null }],
-  ])('%s %s', async (verdict, description, changes) => {
+  ])('%s %s', async (expectedOutcome, description, changes) => {
     if (operation === 'update') await seedDocuments({ [CALLEE_PATH]: PARTICIPANT });
 
-    expect(await isAllowed(mergeCallee({ ...PARTICIPANT, ...changes }))).toBe(verdict === 'allows');
+    expect(await isAllowed(mergeCallee({ ...PARTICIPANT, ...changes }))).toBe(
+      expectedOutcome === 'allows',
+    );
   });
 });
 
@@ -102,8 +104,8 @@ test.each([
   ['refuses', 'a later acceptedAt', { acceptedAt: serverTimestamp() }],
   ['refuses', 'the removal of acceptedAt', { acceptedAt: deleteField() }],
   ['allows', 'a further signal', { signals: ['signal'] }],
-])('%s %s after the callee has accepted', async (verdict, description, changes) => {
+])('%s %s after the callee has accepted', async (expectedOutcome, description, changes) => {
   await seedDocuments({ [CALLEE_PATH]: { ...PARTICIPANT, acceptedAt: new Date(0) } });
 
-  expect(await isAllowed(mergeCallee(changes))).toBe(verdict === 'allows');
+  expect(await isAllowed(mergeCallee(changes))).toBe(expectedOutcome === 'allows');
 });

@@ -13,14 +13,14 @@ export const WEB_ROOM_ID = 'web-room';
 export const NUMBERS = {
   owner: '11111',
   otherParty: '22222',
-  stranger: '33333',
+  thirdParty: '33333',
   released: '44444',
 };
 
 const TOKENS = {
   owner: [NUMBERS.owner, { registrationId: 'owner' }],
   otherParty: [NUMBERS.otherParty, { registrationId: 'otherParty' }],
-  stranger: [NUMBERS.stranger, { registrationId: 'stranger' }],
+  thirdParty: [NUMBERS.thirdParty, { registrationId: 'thirdParty' }],
   webCaller: [`web-${WEB_ROOM_ID}`, { roomId: WEB_ROOM_ID }],
   formerOwner: [NUMBERS.owner, { registrationId: 'former' }],
   formerOtherParty: [NUMBERS.otherParty, { registrationId: 'former' }],
@@ -33,7 +33,7 @@ export const SIGNED_IN_REQUESTERS = Object.keys(TOKENS);
 const RECORDS = {
   [`numbers/${NUMBERS.owner}`]: { status: 'temporary', registrationId: 'owner' },
   [`numbers/${NUMBERS.otherParty}`]: { status: 'temporary', registrationId: 'otherParty' },
-  [`numbers/${NUMBERS.stranger}`]: { status: 'temporary', registrationId: 'stranger' },
+  [`numbers/${NUMBERS.thirdParty}`]: { status: 'temporary', registrationId: 'thirdParty' },
   [`numbers/${NUMBERS.released}`]: { status: 'released' },
 };
 

@@ -76,11 +76,11 @@ describe('startCall', () => {
   });
 
   test("does not give another number a room's relay credentials", async () => {
-    const stranger = await server.registerHolder();
+    const thirdParty = await server.registerHolder();
     const call = createCall(callee);
     await caller.startCall(call);
 
-    await expect(stranger.startCall(call)).rejects.toMatchObject({ code: 'invalid-request' });
+    await expect(thirdParty.startCall(call)).rejects.toMatchObject({ code: 'invalid-request' });
   });
 
   test('does not ring when it arrives after endCall', async () => {
@@ -182,10 +182,10 @@ describe('endCall', () => {
   });
 
   test('does not let a third number end a call', async () => {
-    const stranger = await server.registerHolder();
+    const thirdParty = await server.registerHolder();
     const { roomId } = await startPhoneCall();
 
-    const request = stranger.endCall({ roomId, endReason: 'hangUp' });
+    const request = thirdParty.endCall({ roomId, endReason: 'hangUp' });
 
     await expect(request).rejects.toMatchObject({ code: 'not-found' });
   });

@@ -34,7 +34,7 @@ async function arrangeActivity(holder, peer) {
 }
 
 /** Lists the documents that remain once counters and call tombstones have expired. */
-async function listLastingPaths() {
+async function listNonExpiringPaths() {
   await sweepAfter(DAY_MS);
   await Promise.all([sweepCalls(dependencies), sweepCounters(dependencies)]);
   const paths = Object.keys(await server.dumpDocuments());
@@ -69,7 +69,7 @@ describe.each([
     const collections = ['envelopes', 'chunks', 'incomingCalls', 'blockedRegistrations'];
     expect((await Promise.all(collections.map(server.listIds))).flat()).toEqual([]);
     expect(await server.listAuthUids()).toEqual([]);
-    expect(await listLastingPaths()).toEqual([
+    expect(await listNonExpiringPaths()).toEqual([
       ...[`numbers/${holder.number}`, `numbers/${peer.number}`].sort(),
       `registrations/${peer.auth.token.registrationId}`,
     ]);
