@@ -4,7 +4,11 @@ import { RING_TIMEOUT_MS } from '@fiveline/contract/limits.js';
 import { advanceRoom } from '../functions/src/calls/advanceRoom.js';
 import { dialPhone, openTwoPhones, ringPhone } from './calls/callSteps.js';
 import { createNodeClient } from './support/createNodeClient.js';
-import { createServerDependencies, submitNumber } from './support/holderActions.js';
+import {
+  createServerDependencies,
+  openBlockedNumbers,
+  submitNumber,
+} from './support/holderActions.js';
 import { composeMessage, getInboxRows, listEnvelopes } from './support/messageActions.js';
 import { firestore } from './support/server.js';
 import { expect, test } from './support/test.js';
@@ -28,11 +32,6 @@ async function expectCallToRingOut(caller, callee) {
   await caller.waitForText('No answer');
   const { call, notices } = await callee.getState();
   expect([call.call, notices.hasMissedCall]).toEqual([null, false]);
-}
-
-async function openBlockedNumbers(phone) {
-  await phone.tap('Settings');
-  await phone.tap(/^Blocked numbers/);
 }
 
 test('a caller blocked from the incoming call rings out, and rings again once unblocked', async ({

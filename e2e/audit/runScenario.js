@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { generateSecret } from '@fiveline/client/crypto/random.js';
 
 import { waitForCallsToClear, waitForRelayConnection } from '../calls/callSteps.js';
-import { submitNumber } from '../support/holderActions.js';
+import { openBlockedNumbers, submitNumber } from '../support/holderActions.js';
 import { composeMessage, createPhoto, getInboxRows } from '../support/messageActions.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -76,8 +76,7 @@ async function readMessage(sender, recipient) {
 
 /** Resolves the requests of a call and a message from `blockedClient`, once `phone` blocks it. */
 async function runBlockedContact(blockedClient, phone, image) {
-  await phone.tap('Settings');
-  await phone.tap(/^Blocked numbers/);
+  await openBlockedNumbers(phone);
   await submitNumber(phone, blockedClient.number, 'Block');
   await phone.waitForText(`${blockedClient.number} blocked`);
 

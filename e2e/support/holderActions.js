@@ -33,3 +33,8 @@ export function createServerDependencies({ clockOffsetMs = 0 } = {}) {
     settings: { hashSecret: DEV_SECRETS.HASH_SECRET },
   };
 }
+
+export async function openBlockedNumbers(phone) {
+  await phone.tap('Settings');
+  await phone.tap(/^Blocked numbers/);
+}

@@ -4,6 +4,7 @@ import {
   replacePublicKey,
   submitNumber,
 } from '../../../e2e/support/holderActions.js';
+import { dispatchAction } from '../dispatchAction.js';
 
 const FIRST_NUMBERS = ['73059', '19406', '86235', '52918'];
 const MORE_NUMBERS = ['40088', '27641', '98800', '35172', '60493', '11587'];
@@ -57,9 +58,7 @@ export const scenes = {
 
   async loadFailure({ openPhone, capture }) {
     const phone = await openPhone();
-    await phone.page.evaluate(() =>
-      window.fiveline.store.dispatch({ type: 'phonebook/phonebookLoadFailed' }),
-    );
+    await dispatchAction(phone, 'phonebook/phonebookLoadFailed');
     await phone.tap('Phonebook');
     await capture(phone, 'load-failed');
   },

@@ -1,5 +1,6 @@
 import { createNodeClient } from '../../../e2e/support/createNodeClient.js';
 import { submitNumber } from '../../../e2e/support/holderActions.js';
+import { dispatchAction } from '../dispatchAction.js';
 
 export const scenes = {
   async reserve({ openPhone, capture }) {
@@ -91,9 +92,7 @@ export const scenes = {
     await phone.waitForText('Not blocked yet');
     await capture(phone, 'blocked-offline');
 
-    await phone.page.evaluate(() =>
-      window.fiveline.store.dispatch({ type: 'blocks/blocksLoadFailed' }),
-    );
+    await dispatchAction(phone, 'blocks/blocksLoadFailed');
     await capture(phone, 'blocked-load-failed');
   },
 };
