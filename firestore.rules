@@ -1,7 +1,7 @@
 rules_version = '2';
 
-// Clients write one kind of document: their own participant document of a call. Functions write
-// everything else. A path that has no rule here is denied.
+// A client may write only its own participant document of a call. All other writes come from the
+// functions. A path that has no rule here is denied.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedIn() {
