@@ -2,6 +2,7 @@
 
 import { ERROR_CODES } from '@fiveline/contract/errors.js';
 
+import { logError } from '../logError.js';
 import { computeKeyCommitment, deriveCallKeys, getPeerRole } from './callKeys.js';
 import { createParticipantWriter } from './createParticipantWriter.js';
 import { createSignalCodec } from './createSignalCodec.js';
@@ -105,9 +106,12 @@ export function joinRoom({ backend, sodium }, handshake, handlers) {
       else signalsBeforeKeys.push(signal);
     },
 
-    /** Stops the server's ring timeout. */
+    /**
+     * Stops the server's ring timeout. A denial does not end the call: Firestore resends a committed
+     * write after a reconnection, and the server itself ends a room that was accepted too late.
+     */
     markAccepted() {
-      backend.writeAcceptedAt(roomId).catch(handleParticipantError);
+      backend.writeAcceptedAt(roomId).catch((error) => logError('writeAcceptedAt', error));
     },
 
     leaveRoom() {

@@ -5,7 +5,6 @@ import { describe, expect, vi } from 'vitest';
 import { generateKeyPair } from '../crypto/keyPair.js';
 import { computeKeyCommitment } from './callKeys.js';
 import {
-  acceptCall,
   advanceTime,
   connectCall,
   deferMethod,
@@ -203,12 +202,20 @@ describe('a denied write', () => {
   });
 
   test('ends the call if the room stays open', async ({ callerApp, calleeApp }) => {
-    await ringCallee(callerApp, calleeApp);
-    vi.spyOn(calleeApp.backend, 'writeAcceptedAt').mockRejectedValue({ code: 'unauthenticated' });
+    vi.spyOn(calleeApp.backend, 'writeParticipant').mockRejectedValue({ code: 'unauthenticated' });
 
-    await acceptCall(calleeApp);
+    await ringCallee(callerApp, calleeApp);
     await advanceTime(2_000);
 
-    expectEnded(calleeApp, 'connectionLost');
+    expectEnded(calleeApp, 'failed');
+  });
+
+  test('of a resent acceptedAt keeps the call', async ({ callerApp, calleeApp }) => {
+    vi.spyOn(calleeApp.backend, 'writeAcceptedAt').mockRejectedValue({ code: 'unauthenticated' });
+
+    await connectCall(callerApp, calleeApp);
+    await advanceTime(2_000);
+
+    expectConnected(callerApp, calleeApp);
   });
 });
