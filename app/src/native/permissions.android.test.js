@@ -1,7 +1,9 @@
 import './test/expoModules';
 import { mockMicrophonePermission } from './test/microphonePermission';
+import { setAppState } from './test/reactNativeModules';
 
-import { PermissionsAndroid, Platform } from 'react-native';
+import { waitFor } from '@testing-library/react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 
 import { permissions } from './permissions';
 
@@ -37,6 +39,29 @@ test('grants the microphone when Bluetooth is refused', async () => {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(35);
   mockMicrophonePermission({ isGrantedOnPrompt: false });
   PermissionsAndroid.request.mockResolvedValueOnce('granted');
+
+  expect(await permissions.requestPermission('microphone')).toBe('granted');
+});
+
+test('defers a microphone prompt until an activity can show it', async () => {
+  mockMicrophonePermission({});
+  PermissionsAndroid.request.mockImplementation(async () => {
+    if (AppState.currentState !== 'active') throw new Error('E_INVALID_ACTIVITY');
+    return 'granted';
+  });
+  setAppState('background');
+  AppState.addEventListener.mockClear();
+
+  const status = permissions.requestPermission('microphone');
+  await waitFor(() => expect(AppState.addEventListener).toHaveBeenCalled());
+  setAppState('active');
+
+  expect(await status).toBe('granted');
+});
+
+test('reports a granted microphone in the background', async () => {
+  mockMicrophonePermission({ isGranted: true });
+  setAppState('background');
 
   expect(await permissions.requestPermission('microphone')).toBe('granted');
 });

@@ -1,9 +1,23 @@
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { permissions as webRtcPermissions } from 'react-native-webrtc';
 
 const ANDROID_12_API_LEVEL = 31;
+
+function waitUntilActive() {
+  return new Promise((resolve) => {
+    if (AppState.currentState === 'active') {
+      resolve();
+      return;
+    }
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
 
 async function getMicrophoneStatus() {
   // Android cannot tell a refusal from a question not yet asked: both are 'prompt'.
@@ -13,6 +27,9 @@ async function getMicrophoneStatus() {
 
 async function requestMicrophone() {
   if ((await getMicrophoneStatus()) === 'granted') return true;
+  // Accept on a notification arrives before Android has created the activity that shows a prompt,
+  // and the library reports a prompt without an activity as a refusal.
+  await waitUntilActive();
   const isGranted = await webRtcPermissions.request({ name: 'microphone' });
   // A call reaches a Bluetooth headset only with this permission, and works without it.
   if (isGranted && Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {

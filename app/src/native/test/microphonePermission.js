@@ -1,9 +1,10 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 
-import { webRtcModule } from './reactNativeModules';
+import { setAppState, webRtcModule } from './reactNativeModules';
 
 /** @param {{ isGranted?: boolean, isGrantedOnPrompt?: boolean }} options */
 export function mockMicrophonePermission({ isGranted = false, isGrantedOnPrompt = false }) {
+  setAppState('active');
   if (Platform.OS === 'ios') {
     webRtcModule.checkPermission.mockResolvedValue(isGranted ? 'granted' : 'prompt');
     webRtcModule.requestPermission.mockResolvedValue(isGrantedOnPrompt);
