@@ -1,30 +1,25 @@
 import { getFingerprint } from '@fiveline/client/crypto/fingerprint.js';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 
-function splitInHalf(items) {
-  return [items.slice(0, items.length / 2), items.slice(items.length / 2)];
-}
+/** At the default text size. */
+const MIN_WIDTH_FOR_FOUR_GROUPS = 320;
 
-function GroupPair({ groups, color }) {
-  return (
-    <View style={styles.pair}>
-      {groups.map((group, index) => (
-        <AppText key={index} variant="number" color={color} isCentered style={styles.group}>
-          {group}
-        </AppText>
-      ))}
-    </View>
+function splitIntoLines(groups, groupsPerLine) {
+  return Array.from({ length: groups.length / groupsPerLine }, (_, lineIndex) =>
+    groups.slice(lineIndex * groupsPerLine, (lineIndex + 1) * groupsPerLine),
   );
 }
 
 /** A key's fingerprint as two lines of four groups, or four lines of two with large text. */
 export default function FingerprintCard({ label, publicKey, color = 'text', isElevated }) {
   const { sodium } = useServices();
+  const { width, fontScale } = useWindowDimensions();
+  const groupsPerLine = width / fontScale >= MIN_WIDTH_FOR_FOUR_GROUPS ? 4 : 2;
   const groups = getFingerprint(sodium, publicKey).split(' ');
   const spokenText = groups.map((group) => [...group].join(' ')).join(', ');
 
@@ -34,10 +29,12 @@ export default function FingerprintCard({ label, publicKey, color = 'text', isEl
         {label}
       </AppText>
       <View accessible role="img" aria-label={spokenText} style={styles.lines}>
-        {splitInHalf(groups).map((lineGroups, lineIndex) => (
+        {splitIntoLines(groups, groupsPerLine).map((lineGroups, lineIndex) => (
           <View key={lineIndex} style={styles.line}>
-            {splitInHalf(lineGroups).map((pair, pairIndex) => (
-              <GroupPair key={pairIndex} groups={pair} color={color} />
+            {lineGroups.map((group, index) => (
+              <AppText key={index} variant="number" color={color} isCentered style={styles.group}>
+                {group}
+              </AppText>
             ))}
           </View>
         ))}
@@ -49,7 +46,6 @@ export default function FingerprintCard({ label, publicKey, color = 'text', isEl
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.sm },
   lines: { gap: spacing.sm },
-  line: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  pair: { flexDirection: 'row', flexGrow: 1, minWidth: '50%' },
-  group: { flexGrow: 1, minWidth: '50%', letterSpacing: 0 },
+  line: { flexDirection: 'row' },
+  group: { flex: 1, letterSpacing: 0 },
 });
