@@ -1,9 +1,11 @@
 import * as callText from '@fiveline/client/presentation/callText.js';
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { dialPhone } from '../../test/calls';
 import { createTestSystem } from '../../test/createTestSystem';
+import { deliverMessage, TEXT } from '../../test/messages';
 import { renderApp, renderPhone } from '../../test/renderApp';
 import { findControl, pressControl, spyOnBackButton } from '../../test/controls';
 import { selectCall } from '../store/call/callSlice';
@@ -162,3 +164,15 @@ if (Platform.OS === 'android') {
     });
   });
 }
+
+test("limits iOS's back swipe to the screen's edge on an open message", async () => {
+  const { phone, startPhone } = await renderApp();
+  await deliverMessage(await startPhone(), phone);
+  await pressControl('Messages');
+
+  await pressControl(/^Message from/);
+
+  await screen.findByText(TEXT);
+  const messageScreen = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+  expect(messageScreen.props.fullScreenSwipeEnabled).toBe(false);
+});

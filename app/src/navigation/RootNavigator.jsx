@@ -52,7 +52,12 @@ export default function RootNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="DialPad" component={DialPadScreen} />
           <Stack.Screen name="Compose" component={ComposeScreen} />
-          <Stack.Screen name="MessageView" component={MessageViewScreen} />
+          {/* From iOS 26 a swipe anywhere goes back, so a slanted scroll would destroy the message. */}
+          <Stack.Screen
+            name="MessageView"
+            component={MessageViewScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="Fingerprint" component={FingerprintScreen} />
           <Stack.Screen name="BlockedNumbers" component={BlockedNumbersScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
