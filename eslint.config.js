@@ -47,6 +47,16 @@ const CLIENT_PATTERNS = [
   createWorkspacePattern(['app', 'web', 'functions']),
   { regex: '^(react|expo)', message: 'client/ holds no UI and no device module.' },
 ];
+const HERMES_MESSAGE = 'Hermes lacks it: tests would pass and phones would crash.';
+const HERMES_MISSING_GLOBALS = ['crypto', 'FinalizationRegistry', 'Iterator', 'WebAssembly'];
+const HERMES_MISSING_PROPERTIES = [
+  ...['fromAsync', 'groupBy', 'throwIfAborted', 'toSorted'].map((property) => ({ property })),
+  ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+];
+
 const UI_DIRECTORIES = ['screens', 'navigation', 'components', 'hooks', 'context'];
 
 export default [
@@ -96,6 +106,21 @@ export default [
   {
     files: ['app/**/*.test.{js,jsx}', 'app/**/test/**'],
     languageOptions: { globals: globals.jest },
+  },
+
+  {
+    files: ['{app,client,functions/contract}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...HERMES_MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_MISSING_PROPERTIES.map((member) => ({ ...member, message: HERMES_MESSAGE })),
+      ],
+    },
   },
 
   restrictImports(['app/**'], APP_PATTERNS),
