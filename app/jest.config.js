@@ -26,7 +26,11 @@ function createProject(platform) {
     testMatch: ['<rootDir>/src/**/*.test.{js,jsx}'],
     testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(ios|android)\\.test\\.`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setUpTests.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setUpTests.js',
+      '<rootDir>/test/setUpTimers.js',
+      '<rootDir>/test/setUpLogChecks.js',
+    ],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   };

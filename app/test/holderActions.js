@@ -1,13 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 
 import { selectPhonebookEntries } from '../src/store/phonebook/phonebookSlice';
 import { addPhonebookEntry } from '../src/store/phonebook/phonebookThunks';
 import { pressControl } from './controls';
 import { renderApp } from './renderApp';
-
-// The sortable list needs the native tag of its scroll view, which Jest's mock lacks.
-ScrollView.prototype.getScrollableNode = () => 1;
 
 /** Opens the screen's Add sheet, enters `text` and presses `submitLabel`. */
 export async function submitNumber(text, submitLabel) {

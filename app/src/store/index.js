@@ -50,6 +50,12 @@ export function createAppStore(services) {
     reducer,
     devTools: false,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: services } }).prepend(middleware),
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Immer freezes the state, so a mutation already throws.
+        immutableCheck: false,
+        // This check runs only in development, where its duration reflects the machine's load.
+        serializableCheck: { warnAfter: Infinity },
+      }).prepend(middleware),
   });
 }
