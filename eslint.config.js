@@ -1,11 +1,17 @@
 import js from '@eslint/js';
 import react from 'eslint-plugin-react';
-import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
 const TEST_FILES = ['**/*.test.{js,jsx}', '**/test/**'];
 
-const DEV_CODE = { regex: '^@fiveline/dev|(^|/)dev/', message: 'Shipped code never imports dev/.' };
+const DEV_CODE = {
+  regex: '^@fiveline/dev|^(\\.|@fiveline)(.*/)(dev|e2e|bench|test)/',
+  message: 'Shipped code never imports dev/, e2e/, bench/ or a test directory.',
+};
+const BACKEND_CLIENT = {
+  regex: '^@fiveline/client/backend/',
+  message: 'The UI makes no requests. Use a service or a thunk.',
+};
 const FIREBASE_SDK = {
   regex: '^@?firebase/',
   message: 'Only client/backend/ imports the Firebase client SDK.',
@@ -22,14 +28,15 @@ const ICON_INDEX = {
 
 function createLayerPattern(directories) {
   return {
-    regex: `^\\.\\.?/(.*/)?(${directories.join('|')})/`,
-    message: 'Imports run one way: screens, components, hooks, store, services, client, contract.',
+    regex: `^\\.\\.?/(.*/)?(${directories.join('|')})(/|$)`,
+    message:
+      'Imports run one way: screens, components and hooks, store, services, client, contract.',
   };
 }
 
 function createWorkspacePattern(workspaces) {
   return {
-    regex: `^@fiveline/(${workspaces.join('|')})`,
+    regex: `^(@fiveline/|(\\.\\./)+)(${workspaces.join('|')})(/|$)`,
     message: 'Imports run one way: app and web, client, contract. Functions import only contract.',
   };
 }
@@ -43,6 +50,7 @@ function restrictImports(files, patterns) {
 }
 
 const APP_PATTERNS = [FIREBASE_SDK, ICON_INDEX, createWorkspacePattern(['web', 'functions'])];
+const UI_PATTERNS = [...APP_PATTERNS, DEVICE_MODULES, BACKEND_CLIENT];
 const CLIENT_PATTERNS = [
   createWorkspacePattern(['app', 'web', 'functions']),
   { regex: '^(react|expo)', message: 'client/ holds no UI and no device module.' },
@@ -125,17 +133,10 @@ export default [
 
   restrictImports(['app/**'], APP_PATTERNS),
   restrictImports(['app/src/**'], [...APP_PATTERNS, DEVICE_MODULES]),
+  restrictImports([`app/src/{${UI_DIRECTORIES}}/**`], UI_PATTERNS),
   restrictImports(
-    ['app/src/{screens,components}/**'],
-    [
-      ...APP_PATTERNS,
-      DEVICE_MODULES,
-      { regex: '^@fiveline/client/backend/', message: 'Screens make no requests.' },
-    ],
-  ),
-  restrictImports(
-    ['app/src/hooks/**'],
-    [...APP_PATTERNS, DEVICE_MODULES, createLayerPattern(['screens'])],
+    ['app/src/{components,context,hooks}/**'],
+    [...UI_PATTERNS, createLayerPattern(['screens', 'navigation'])],
   ),
   restrictImports(
     ['app/src/store/**'],
@@ -155,5 +156,9 @@ export default [
   restrictImports(
     ['functions/**'],
     [FIREBASE_SDK, createWorkspacePattern(['app', 'web', 'client'])],
+  ),
+  restrictImports(
+    ['functions/contract/**'],
+    [{ regex: '^(?!\./|valibot$)', message: 'The contract imports only valibot.' }],
   ),
 ];
