@@ -2,15 +2,10 @@
 
 import { ERROR_CODES } from '@fiveline/contract/errors.js';
 
+import { isOutcomeUnknown } from '../isOutcomeUnknown.js';
 import { logError } from '../logError.js';
 
 const LOST_RESPONSE_CODES = [ERROR_CODES.noConnection, ERROR_CODES.serverError];
-// After any other failure, the server is known not to have created the room.
-const UNKNOWN_OUTCOME_CODES = [
-  ...LOST_RESPONSE_CODES,
-  ERROR_CODES.timeout,
-  ERROR_CODES.invalidResponse,
-];
 
 // The server answers a repeated request as it did the first, and rings only once.
 async function retryLostResponse(sendRequest) {
@@ -61,7 +56,7 @@ export function createRoomRequests({ backend, onRoomJoined, onRoomClosed }) {
       try {
         return await sendRequest();
       } catch (error) {
-        isRefused = attemptCount === 1 && !UNKNOWN_OUTCOME_CODES.includes(error.code);
+        isRefused = attemptCount === 1 && !isOutcomeUnknown(error);
         throw error;
       }
     }

@@ -1,14 +1,7 @@
+import { isOutcomeUnknown } from '@fiveline/client/isOutcomeUnknown.js';
 import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import { ERROR_CODES } from '@fiveline/contract/errors.js';
 import { MAX_TEXT_CODE_POINTS } from '@fiveline/contract/limits.js';
-
-/** After one of these, the server may or may not have stored the message. */
-const AMBIGUOUS_CODES = [
-  ERROR_CODES.noConnection,
-  ERROR_CODES.timeout,
-  ERROR_CODES.serverError,
-  ERROR_CODES.invalidResponse,
-];
 
 /** Whether `error` is about the recipient's number, and so belongs beside its field. */
 export function isRecipientError(error) {
@@ -26,7 +19,7 @@ export function getLengthErrorText(characterCount) {
 }
 
 export function getSendErrorText(error) {
-  return AMBIGUOUS_CODES.includes(error.code)
+  return isOutcomeUnknown(error)
     ? "Couldn't confirm it was sent. Send again: it won't arrive twice."
     : getErrorText(error, "Couldn't send your message. Try again.");
 }
