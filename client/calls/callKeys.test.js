@@ -11,7 +11,7 @@ import { computeKeyCommitment, deriveCallKeys } from './callKeys.js';
 
 const sodium = await loadSodium();
 const roomId = '5f0c1f3e-7d0b-4c57-9d53-0c7f6f1f2a10';
-const [callerIdentity, calleeIdentity, callerEphemeral, calleeEphemeral, stranger] = Array.from(
+const [callerIdentity, calleeIdentity, callerEphemeral, calleeEphemeral, thirdParty] = Array.from(
   { length: 5 },
   () => generateKeyPair(sodium),
 );
@@ -88,7 +88,7 @@ test.each([
   ['caller', deriveAsCaller],
   ['callee', deriveAsCallee],
 ])('an impostor without the identity key of the %s derives other keys', (role, deriveKeys) => {
-  const impostorKeys = deriveKeys({ identitySecretKey: stranger.secretKey });
+  const impostorKeys = deriveKeys({ identitySecretKey: thirdParty.secretKey });
 
   expect(impostorKeys.signalKeys.caller).not.toBe(deriveKeys().signalKeys.caller);
 });

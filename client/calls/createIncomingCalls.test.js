@@ -123,7 +123,7 @@ describe('listenForCalls', () => {
 describe.for([
   ['the first caller', 0],
   ['the second caller', 1],
-])('when both dial and %s has the lower room id', ([, winnerIndex]) => {
+])('when both dial and %s has the lower room id', ([, lowerIdIndex]) => {
   // Redials until the random room ids have the order under test. Neither end sees the other's room.
   async function dialEachOther(phones) {
     for (const phone of phones) phone.stopListening();
@@ -132,8 +132,8 @@ describe.for([
       await Promise.all(phones.map(endCall));
       await ringCallee(phones[0], phones[1]);
       await ringCallee(phones[1], phones[0]);
-    } while (getRoomId(winnerIndex) > getRoomId(1 - winnerIndex));
-    return { winner: phones[winnerIndex], loser: phones[1 - winnerIndex] };
+    } while (getRoomId(lowerIdIndex) > getRoomId(1 - lowerIdIndex));
+    return { lowerIdPhone: phones[lowerIdIndex], higherIdPhone: phones[1 - lowerIdIndex] };
   }
 
   async function deliverInvitations(...phones) {
@@ -145,8 +145,8 @@ describe.for([
   }
 
   test('that room connects and the other ends', async ({ network, callerApp, calleeApp }) => {
-    const { winner } = await dialEachOther([callerApp, calleeApp]);
-    const { roomId } = winner.getCall();
+    const { lowerIdPhone } = await dialEachOther([callerApp, calleeApp]);
+    const { roomId } = lowerIdPhone.getCall();
 
     await deliverInvitations(callerApp, calleeApp);
 
@@ -158,34 +158,37 @@ describe.for([
     callerApp,
     calleeApp,
   }) => {
-    const { loser } = await dialEachOther([callerApp, calleeApp]);
+    const { higherIdPhone } = await dialEachOther([callerApp, calleeApp]);
 
     await deliverInvitations(callerApp, calleeApp);
 
-    const states = new Set(loser.callHistory.map((call) => call.state));
+    const states = new Set(higherIdPhone.callHistory.map((call) => call.state));
     expect([...states]).toEqual(['connecting', 'connected']);
   });
 
   test('the other end stays muted', async ({ callerApp, calleeApp }) => {
-    const { winner, loser } = await dialEachOther([callerApp, calleeApp]);
-    loser.engine.setMuted(true);
+    const { lowerIdPhone, higherIdPhone } = await dialEachOther([callerApp, calleeApp]);
+    higherIdPhone.engine.setMuted(true);
 
     await deliverInvitations(callerApp, calleeApp);
 
-    expect(loser.getCall().isMuted).toBe(true);
-    expect(await winner.engine.getPeerAudioLevel()).toBe(0);
+    expect(higherIdPhone.getCall().isMuted).toBe(true);
+    expect(await lowerIdPhone.engine.getPeerAudioLevel()).toBe(0);
   });
 
   test('the other room rings if that room is cancelled unseen', async ({
     callerApp,
     calleeApp,
   }) => {
-    const { winner, loser } = await dialEachOther([callerApp, calleeApp]);
-    await deliverInvitations(winner);
+    const { lowerIdPhone, higherIdPhone } = await dialEachOther([callerApp, calleeApp]);
+    await deliverInvitations(lowerIdPhone);
 
-    await endCall(winner);
+    await endCall(lowerIdPhone);
 
-    expect(winner.getCall()).toMatchObject({ state: 'ringing', roomId: loser.getCall().roomId });
+    expect(lowerIdPhone.getCall()).toMatchObject({
+      state: 'ringing',
+      roomId: higherIdPhone.getCall().roomId,
+    });
   });
 });
 

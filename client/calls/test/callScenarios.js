@@ -11,10 +11,13 @@ export const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Vitest requires a destructuring pattern.
   async network({}, provide) {
     vi.useFakeTimers();
-    vi.spyOn(console, 'error').mockImplementation(() => {});
+    const consoleError = vi.spyOn(console, 'error').mockImplementation(() => {});
     await provide(createTestNetwork(sodium));
+    const loggedText = consoleError.mock.calls.join('\n');
     vi.restoreAllMocks();
     vi.useRealTimers();
+    // Tests provoke the other failures that the engine logs.
+    expect(loggedText).not.toMatch(/TypeError|ReferenceError/);
   },
   callerApp: ({ network }, provide) => provide(network.createPhone('11111')),
   calleeApp: ({ network }, provide) => provide(network.createPhone('22222')),
