@@ -1,15 +1,18 @@
-import { createPrivateKey, createPublicKey, diffieHellman, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { CALLABLES } from '@fiveline/contract/callables.js';
 import { getDecodedByteCount } from '@fiveline/contract/fields.js';
-import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { blake2b } from '@noble/hashes/blake2.js';
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 
 import { loadSodium } from '../../browser/loadSodium.js';
 import { generateKeyPair } from '../keyPair.js';
 import { generateId } from '../random.js';
+import {
+  computeReferenceHash,
+  computeReferenceSecret,
+  createReferenceCipher,
+} from '../test/referenceCrypto.js';
 import { MAX_IMAGE_BYTES, decryptMessage, encryptMessage } from './messageCipher.js';
 
 const sodium = await loadSodium();
@@ -147,21 +150,21 @@ describe('an independent implementation', () => {
   }
 
   function deriveKey() {
-    const toJwk = (fields) => ({ format: 'jwk', key: { kty: 'OKP', crv: 'X25519', ...fields } });
-    const sharedSecret = diffieHellman({
-      privateKey: createPrivateKey(toJwk({ x: sender.publicKey, d: sender.secretKey })),
-      publicKey: createPublicKey(toJwk({ x: recipient.publicKey })),
-    }).toString('base64url');
-    const fields = ['fiveline/v1/message-key', sharedSecret, sender.publicKey, recipient.publicKey];
-    const input = Buffer.concat(fields.map((field) => prefixLength(Buffer.from(field))));
-    return blake2b(input, { dkLen: 32 });
+    const sharedSecret = computeReferenceSecret(sender.secretKey, recipient.publicKey);
+    return computeReferenceHash(
+      'fiveline/v1/message-key',
+      sharedSecret,
+      sender.publicKey,
+      recipient.publicKey,
+    );
   }
 
   function encryptPayload({ payloadType, nonce, payload, ciphertextBytes }) {
-    const additionalData = Buffer.from(`[1,"${address.id}","73059","19406","${payloadType}"]`);
+    const additionalDataText = `[1,"${address.id}","73059","19406","${payloadType}"]`;
     const plaintext = Buffer.concat([prefixLength(payload)], ciphertextBytes - 17);
-    const cipher = xchacha20poly1305(deriveKey(), Buffer.from(nonce, 'base64url'), additionalData);
-    return Buffer.concat([Buffer.of(1), cipher.encrypt(plaintext)]).toString('base64url');
+    return createReferenceCipher({ key: deriveKey(), nonce, additionalDataText }).encrypt(
+      plaintext,
+    );
   }
 
   test('produces the same text ciphertext', () => {
