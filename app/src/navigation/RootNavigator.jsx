@@ -17,7 +17,7 @@ import FingerprintScreen from '../screens/settings/FingerprintScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import { requestedScreenShown, selectRequestedScreen } from '../store/device/deviceSlice';
 import { colors } from '../theme/tokens';
-import TabNavigator from './TabNavigator';
+import MainTabs from './MainTabs';
 
 const Stack = createNativeStackNavigator();
 
@@ -49,7 +49,7 @@ export default function RootNavigator() {
     >
       <CallNoticeHost>
         <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="DialPad" component={DialPadScreen} />
           <Stack.Screen name="Compose" component={ComposeScreen} />
           {/* From iOS 26 a swipe anywhere goes back, so a slanted scroll would destroy the message. */}

@@ -4,10 +4,10 @@ import { Platform } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
 import { dialPhone } from '../../test/calls';
+import { findControl, pressControl, spyOnBackButton } from '../../test/controls';
 import { createTestSystem } from '../../test/createTestSystem';
 import { deliverMessage, TEXT } from '../../test/messages';
 import { renderApp, renderPhone } from '../../test/renderApp';
-import { findControl, pressControl, spyOnBackButton } from '../../test/controls';
 import { selectCall } from '../store/call/callSlice';
 import { numberStatusChanged, selectIdentity } from '../store/identity/identitySlice';
 import { releaseNumber } from '../store/identity/identityThunks';

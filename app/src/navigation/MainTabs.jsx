@@ -8,7 +8,7 @@ import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
-export default function TabNavigator() {
+export default function MainTabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
