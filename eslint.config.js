@@ -1,5 +1,6 @@
 import js from '@eslint/js';
 import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
 const TEST_FILES = ['**/*.test.{js,jsx}', '**/test/**'];
@@ -159,6 +160,6 @@ export default [
   ),
   restrictImports(
     ['functions/contract/**'],
-    [{ regex: '^(?!\./|valibot$)', message: 'The contract imports only valibot.' }],
+    [{ regex: '^(?!\\./|valibot$)', message: 'The contract imports only valibot.' }],
   ),
 ];
