@@ -16,6 +16,15 @@ export async function pressControl(label) {
   });
 }
 
+/** Both presses come before the next render, so no disabled state can stop the second. */
+export async function pressControlTwice(label) {
+  const control = await findControl(label);
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
+
 /** Call it before rendering. Returns a function that presses Android's back button. */
 export function spyOnBackButton() {
   const handlers = new Set();

@@ -4,9 +4,13 @@ import { selectIdentity } from '../src/store/identity/identitySlice';
 import { selectUnreadCount, selectUnreadHeaders } from '../src/store/messages/messagesSlice';
 
 export const TEXT = 'Meet at the lighthouse';
-/** Its bytes encode to standard base64's `+`, `/` and padding. */
-export const IMAGE = { bytes: Uint8Array.of(255, 216, 255, 251, 239), width: 800, height: 600 };
-export const IMAGE_URI = 'data:image/jpeg;base64,/9j/++8=';
+/** A JPEG header, whose bytes encode to standard base64's `+`, `/` and padding. */
+export const IMAGE = {
+  bytes: Uint8Array.of(255, 216, 255, 192, 0, 11, 8, 2, 88, 3, 32, 0, 251, 239),
+  width: 800,
+  height: 600,
+};
+export const IMAGE_URI = 'data:image/jpeg;base64,/9j/wAALCAJYAyAA++8=';
 
 export function waitForAssertion(assertion) {
   return waitFor(assertion, { interval: 5 });

@@ -2,7 +2,9 @@
 // integers, both 0 if there is no image, and then the text as UTF-8.
 
 import { ERROR_CODES, FivelineError } from '@fiveline/contract/errors.js';
-import { MAX_IMAGE_EDGE_PX, MAX_TEXT_CODE_POINTS } from '@fiveline/contract/limits.js';
+import { MAX_TEXT_CODE_POINTS } from '@fiveline/contract/limits.js';
+
+import { isValidEdge } from './jpegHeader.js';
 
 const WIDTH_OFFSET = 0;
 const HEIGHT_OFFSET = 2;
@@ -24,10 +26,6 @@ export function encodeTextPayload({ text, imageSize }) {
   header.setUint16(HEIGHT_OFFSET, imageSize?.height ?? 0);
   payload.set(textBytes, HEADER_BYTES);
   return payload;
-}
-
-function isValidEdge(edgePx) {
-  return edgePx >= 1 && edgePx <= MAX_IMAGE_EDGE_PX;
 }
 
 /** @throws {FivelineError} `decryption-failed` if the header is missing or out of range. */

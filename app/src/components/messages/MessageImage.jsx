@@ -15,7 +15,7 @@ const MIN_FRAME_EDGE = 64;
 
 export default function MessageImage({ image, hasText, onPress }) {
   const window = useWindowDimensions();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [hasFailed, setHasFailed] = useState(image.uri === null);
 
   if (hasFailed) return <Banner icon={ImageOff} title="The image in this message is damaged" />;
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image, Platform } from 'react-native';
 
 import { dialPhone, waitForCallState } from '../../../test/calls';
-import { findControl, pressControl, spyOnBackButton } from '../../../test/controls';
+import { pressControl, pressControlTwice, spyOnBackButton } from '../../../test/controls';
 import {
   IMAGE,
   IMAGE_URI,
@@ -29,11 +29,6 @@ const setAppState = (appState) => runAct(() => phone.controls.setAppState(appSta
 const typeInto = (label, text) =>
   runAct(() => fireEvent.changeText(screen.getByLabelText(label), text));
 const getDraftText = () => screen.getByLabelText('Message').props.value;
-
-async function pressControlTwice(label) {
-  const control = await findControl(label);
-  await runAct(() => [fireEvent.press(control), fireEvent.press(control)]);
-}
 
 function waitForEnvelopeCount(expectedCount) {
   return waitForAssertion(() => expect(server.envelopes.size).toBe(expectedCount));
@@ -154,6 +149,14 @@ describe('Message view', () => {
     await openMessage({ text: '', image: IMAGE });
 
     expect(screen.UNSAFE_getByType(Image).props.source).toEqual({ uri: IMAGE_URI });
+  });
+
+  test('shows the text, and decodes no image whose bytes are not a JPEG', async () => {
+    await openMessage({ image: { ...IMAGE, bytes: new TextEncoder().encode('RIFF....WEBPVP8L') } });
+
+    expect(screen.getByText(TEXT)).toBeOnTheScreen();
+    expect(screen.getByText('The image in this message is damaged')).toBeOnTheScreen();
+    expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);
   });
 
   test('aligns right-to-left text to the right', async () => {

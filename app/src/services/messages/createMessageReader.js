@@ -1,3 +1,4 @@
+import { hasValidJpegHeader } from '@fiveline/client/crypto/messages/jpegHeader.js';
 import { decryptMessage } from '@fiveline/client/crypto/messages/messageCipher.js';
 
 import { getImageUri } from './getImageUri';
@@ -7,7 +8,8 @@ const PROMPT_TEXT = 'Open this message';
 /**
  * @typedef {object} OpenMessage
  * @property {string} text
- * @property {{ uri: string, width: number, height: number } | null} image
+ * @property {{ uri: string | null, width: number, height: number } | null} image `uri` is `null`
+ *   if the bytes are not safe to decode.
  */
 
 export function createMessageReader({
@@ -26,7 +28,8 @@ export function createMessageReader({
     const { text, image } = decryptMessage(sodium, address, encryptedMessage);
     if (!image) return { text, image: null };
     const { bytes, width, height } = image;
-    return { text, image: { uri: getImageUri(sodium, bytes), width, height } };
+    const uri = hasValidJpegHeader(bytes) ? getImageUri(sodium, bytes) : null;
+    return { text, image: { uri, width, height } };
   }
 
   return {
