@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
+
+// `goBack` removes the top screen, so the second tap of a double tap would remove the one below.
+function LeaveButton({ icon, label, onPress }) {
+  const navigation = useNavigation();
+  return (
+    <IconButton icon={icon} label={label} onPress={() => navigation.isFocused() && onPress()} />
+  );
+}
 
 /**
  * With `onBack` or `onClose` the title is small and centred; without, it is a tab's large title.
@@ -16,8 +25,8 @@ export default function ScreenHeader({ title, subtitle, onBack, onClose, trailin
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
-        {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
+        {onBack && <LeaveButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+        {onClose && <LeaveButton icon={X} label="Close" onPress={onClose} />}
         <View style={styles.title}>
           {children ?? (
             <AppText
