@@ -118,9 +118,16 @@ export const PRIVACY_SECTIONS = [
           'Anyone can guess it, and a caller can tell whether your phone is online. A determined attacker could take every free number.',
       },
       {
+        icon: ArrowLeftRight,
+        title: 'Whoever runs Fiveline can link things',
+        subtitle:
+          'They could guess a recent contact by matching times, and tell that a new number is on the same phone as your old one.',
+      },
+      {
         icon: Ban,
         title: 'A block stops one number',
-        subtitle: 'The same person can try another number, or the website.',
+        subtitle:
+          'The same person can try another number or the website, and so work out that you blocked them.',
       },
       {
         icon: Camera,
