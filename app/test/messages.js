@@ -1,7 +1,11 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { selectIdentity } from '../src/store/identity/identitySlice';
-import { selectUnreadCount, selectUnreadHeaders } from '../src/store/messages/messagesSlice';
+import {
+  selectInboxStatus,
+  selectUnreadCount,
+  selectUnreadHeaders,
+} from '../src/store/messages/messagesSlice';
 
 export const TEXT = 'Meet at the lighthouse';
 /** A JPEG header, whose bytes encode to standard base64's `+`, `/` and padding. */
@@ -54,4 +58,15 @@ export async function replaceHolder({ server, startPhone }, phone) {
   const { identity } = nextHolder.services;
   jest.spyOn(identity, 'getCredentials').mockReturnValue({ ...identity.getCredentials(), number });
   return nextHolder;
+}
+
+/** Relaunches `phone`, and resolves the new one once it has the server's list. */
+export async function relaunchAndLoadInbox(system, phone, options) {
+  const nextPhone = await system.relaunchPhone(phone, options);
+  await waitForAssertion(() => expect(nextPhone.select(selectInboxStatus)).toBe('loaded'));
+  return nextPhone;
+}
+
+export function waitForRequestCount({ network }, name, expectedCount) {
+  return waitForAssertion(() => expect(network.getRequests(name)).toHaveLength(expectedCount));
 }
