@@ -34,3 +34,22 @@ export function spyOnBackButton() {
   });
   return () => act(async () => [...handlers].reverse().some((handler) => handler()));
 }
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+/** Runs `action` inside `act`, and waits for the promises that it starts. */
+export function runInAct(action) {
+  return act(async () => {
+    await action();
+  });
+}
+
+export function enterText(label, text) {
+  return runInAct(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export function setAppState({ controls }, appState) {
+  return runInAct(() => controls.setAppState(appState));
+}
