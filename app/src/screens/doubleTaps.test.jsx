@@ -5,8 +5,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { dialPhone, ringPhone, waitForCallState } from '../../test/calls';
 import { pressControl, pressControlTwice } from '../../test/controls';
-import { submitNumber } from '../../test/holderActions';
 import { IMAGE, deliverMessage } from '../../test/messages';
+import { submitNumber } from '../../test/phonebook';
 import { renderApp } from '../../test/renderApp';
 import { selectCall } from '../store/call/callSlice';
 import { releaseNumber } from '../store/identity/identityThunks';

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl } from '../../../test/controls';
-import { submitNumber } from '../../../test/holderActions';
+import { submitNumber } from '../../../test/phonebook';
 import { renderApp } from '../../../test/renderApp';
 import { loadBlocks } from '../../store/blocks/blocksThunks';
 

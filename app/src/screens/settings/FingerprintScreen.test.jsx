@@ -3,7 +3,7 @@ import { generateKeyPair } from '@fiveline/client/crypto/keyPair.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl } from '../../../test/controls';
-import { renderPhonebook, submitNumber } from '../../../test/holderActions';
+import { renderPhonebook, submitNumber } from '../../../test/phonebook';
 import { renderApp } from '../../../test/renderApp';
 import { selectCall } from '../../store/call/callSlice';
 import { selectIdentity } from '../../store/identity/identitySlice';

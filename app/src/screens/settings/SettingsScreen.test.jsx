@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { findControl, pressControl } from '../../../test/controls';
-import { renderPhonebook } from '../../../test/holderActions';
+import { renderPhonebook } from '../../../test/phonebook';
 import { renderApp } from '../../../test/renderApp';
 import { blockNumber } from '../../store/blocks/blocksThunks';
 
