@@ -1,4 +1,9 @@
-import { DAY_MS, MAX_SIGNAL_COUNT, RECONNECT_TIMEOUT_MS } from '@fiveline/contract/limits.js';
+import {
+  DAY_MS,
+  MAX_SIGNAL_COUNT,
+  RECONNECT_TIMEOUT_MS,
+  RING_TIMEOUT_MS,
+} from '@fiveline/contract/limits.js';
 import { describe, expect, vi } from 'vitest';
 
 import { CONNECT_TIMEOUT_MS } from './createCallTimers.js';
@@ -96,6 +101,31 @@ describe.for(['caller', 'callee'])('when the network of the %s is cut', (role) =
     await restoreNetwork(phone);
 
     expectConnected(callerApp, calleeApp);
+  });
+
+  test('both ends of a ringing call give up at the ring timeout', async ({
+    callerApp,
+    calleeApp,
+  }) => {
+    await ringCallee(callerApp, calleeApp);
+    await setOnline(role === 'caller' ? callerApp : calleeApp, false);
+
+    await advanceTime(RING_TIMEOUT_MS);
+
+    expectEnded(callerApp, 'noAnswer');
+    expectEnded(calleeApp, 'noAnswer');
+  });
+
+  test('both ends of a connecting call give up', async ({ callerApp, calleeApp }) => {
+    await ringCallee(callerApp, calleeApp);
+    await setOnline(role === 'caller' ? callerApp : calleeApp, false);
+    await acceptCall(calleeApp);
+
+    await advanceTime(RING_TIMEOUT_MS);
+
+    // The caller never learns of Accept.
+    expectEnded(callerApp, 'noAnswer');
+    expectEnded(calleeApp, 'failed');
   });
 
   test('both ends give up at the reconnect timeout', async ({ callerApp, calleeApp }) => {
