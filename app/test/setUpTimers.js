@@ -3,10 +3,17 @@ import { act } from '@testing-library/react-native';
 const timerIds = [];
 const { setTimeout: setNodeTimeout } = globalThis;
 
-// Animations, toasts and lists update their state from timers that no test controls, so each timer
-// runs inside `act`, as a press does. `waitFor` turns the act environment off while it polls.
+// The testing library sets this global to `true` inside `act` and to `false` inside `waitFor`, then
+// restores it. A third, truthy value therefore marks the time outside both.
+const OUTSIDE_ACT = 'outsideAct';
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = OUTSIDE_ACT;
+});
+
+// Animations, toasts and lists update their state from timers that no test controls, so such a
+// timer runs inside `act`, as a press does.
 function runTimer(callback, parameters) {
-  if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(() => void callback(...parameters));
+  if (globalThis.IS_REACT_ACT_ENVIRONMENT === OUTSIDE_ACT) act(() => void callback(...parameters));
   else callback(...parameters);
 }
 

@@ -3,7 +3,7 @@
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { dialPhone, ringPhone, waitForCallState } from '../../test/calls';
+import { dialPhone, waitForCallState } from '../../test/calls';
 import { pressControl, pressControlTwice } from '../../test/controls';
 import { IMAGE, deliverMessage } from '../../test/messages';
 import { submitNumber } from '../../test/phonebook';
@@ -80,7 +80,7 @@ describe('a double tap on', () => {
   });
 
   test('Accept opens one microphone', async () => {
-    await Promise.all([ringPhone(peer, phone), screen.findByLabelText('Accept')]);
+    await act(() => dialPhone(peer, phone));
 
     await pressControlTwice('Accept');
 

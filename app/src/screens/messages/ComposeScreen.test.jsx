@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
 
 import {
   enterText,
