@@ -39,6 +39,7 @@ test('acceptance 9: with 10 entries saved, adding another shows "Phonebook full"
   await submitNumber(phone, extraNumber, 'Save');
 
   await phone.waitForText('Phonebook full');
+  await phone.waitForText('Delete one to make room.');
   expect(await listStoredNumbers(phone)).toEqual(numbers);
 });
 

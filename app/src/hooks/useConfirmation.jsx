@@ -8,7 +8,7 @@ export function useConfirmation() {
   const { openSheet, closeSheet } = useSheet();
 
   return useCallback(
-    (sheetProps) =>
+    ({ peerNumber, ...sheetProps }) =>
       new Promise((resolve) => {
         function confirmAndClose() {
           resolve(true);
@@ -17,7 +17,7 @@ export function useConfirmation() {
 
         openSheet(
           <ConfirmationSheet {...sheetProps} onConfirm={confirmAndClose} onCancel={closeSheet} />,
-          { onClose: () => resolve(false) },
+          { onClose: () => resolve(false), peerNumber },
         );
       }),
     [openSheet, closeSheet],

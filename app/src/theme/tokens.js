@@ -63,9 +63,13 @@ export const textStyles = {
   message: { fontFamily: fontFamilies.serif, fontSize: 21, lineHeight: 31 },
 };
 
-/** Text follows the system's size up to 200%. Display type is already large, so it stops sooner. */
+/**
+ * Text follows the system's size up to 200%. Display type is already large, so it stops sooner.
+ * `fixedLayout` is for text that does not scroll, and would otherwise leave no room for content.
+ */
 export const maxFontScales = {
   default: 2,
   fixedLayout: 1.2,
+  largeBanner: 1.6,
   byVariant: { key: 1.2, numberLarge: 1.2, numberHero: 1, title: 1.4, heading: 1.5, number: 1.6 },
 };

@@ -1,6 +1,6 @@
 import { getCallStatusText } from '@fiveline/client/presentation/callText.js';
 import { separateDigits } from '@fiveline/client/presentation/numberText.js';
-import { Lock, Mic, MicOff, Phone, PhoneOff } from 'lucide-react';
+import { Lock, MicOff, Phone, PhoneOff } from 'lucide-react';
 import { useEffect, useRef } from 'react';
 
 import Button from './Button.jsx';
@@ -13,7 +13,7 @@ const END_DETAIL_TEXT = {
   noAnswer: 'They may be away, or their phone may be off.',
   failed: 'Your network may be blocking calls. Try again, or use another network.',
   connectionLost: 'The network dropped on one side.',
-  verificationFailed: 'Something interfered with the encryption, so the call was stopped.',
+  verificationFailed: "The keys didn't match, so the call was stopped.",
 };
 
 function getDetailText({ state, endReason }) {
@@ -32,10 +32,12 @@ export default function CallPanel({ call, dialer }) {
 
   return (
     <div className="call-panel" data-state={call.isReconnecting ? 'reconnecting' : call.state}>
-      <p className="caption call-encryption">
-        <Lock size={14} />
-        End-to-end encrypted
-      </p>
+      {call.endReason !== 'verificationFailed' && (
+        <p className="caption call-encryption">
+          <Lock size={14} />
+          End-to-end encrypted
+        </p>
+      )}
       <CallAvatar call={call} getPeerAudioLevel={dialer.getPeerAudioLevel} />
       <h2
         ref={headingRef}
@@ -69,7 +71,9 @@ export default function CallPanel({ call, dialer }) {
       ) : (
         <div key="active" className="call-controls">
           <Button variant="control" aria-pressed={call.isMuted} onClick={dialer.toggleMute}>
-            <span>{call.isMuted ? <MicOff size={28} /> : <Mic size={28} />}</span>
+            <span>
+              <MicOff size={28} />
+            </span>
             Mute
           </Button>
           <Button variant="destructive" onClick={dialer.endCall}>

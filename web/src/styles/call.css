@@ -87,10 +87,6 @@
   text-align: start;
 }
 
-.call-timer::before {
-  content: '· ' / '';
-}
-
 .call-detail {
   display: grid;
   place-items: center;

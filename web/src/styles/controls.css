@@ -75,6 +75,7 @@
 .button[data-variant='primary'] {
   width: 100%;
   min-height: 50px;
+  padding-inline: 20px;
   background: var(--color-accent);
   color: var(--color-background);
   font-weight: 700;

@@ -13,21 +13,25 @@ import CallAvatar from './CallAvatar';
 import CallStatus from './CallStatus';
 import KeyChangeWarning from './KeyChangeWarning';
 
-function CallHeader({ onMinimize }) {
+function CallHeader({ isEncrypted, onMinimize }) {
   return (
     <View style={styles.header}>
       <View style={styles.headerSide}>
         {onMinimize && <IconButton icon={ChevronDown} label="Minimise" onPress={onMinimize} />}
       </View>
       <View style={styles.encryption}>
-        <Lock size={sizes.iconSmall - 2} color={colors.textSecondary} />
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={maxFontScales.fixedLayout}
-        >
-          End-to-end encrypted
-        </AppText>
+        {isEncrypted && (
+          <>
+            <Lock size={sizes.iconSmall - 2} color={colors.textSecondary} />
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={maxFontScales.fixedLayout}
+            >
+              End-to-end encrypted
+            </AppText>
+          </>
+        )}
       </View>
       <View style={styles.headerSide} />
     </View>
@@ -40,7 +44,9 @@ export default function CallLayout({ call, controls, onMinimize, children }) {
 
   return (
     <Screen
-      header={<CallHeader onMinimize={onMinimize} />}
+      header={
+        <CallHeader isEncrypted={call.endReason !== 'verificationFailed'} onMinimize={onMinimize} />
+      }
       footer={<View style={[styles.controls, !isCompact && styles.raised]}>{controls}</View>}
       contentStyle={styles.content}
     >

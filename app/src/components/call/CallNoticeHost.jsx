@@ -1,12 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { ScreenNoticeContext } from '../../context/ScreenNoticeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectCall, selectIsCallMinimized } from '../../store/call/callSlice';
 import {
+  endedCallNoticeDismissed,
   missedCallNoticeDismissed,
   selectEndedCallNotice,
   selectHasMissedCall,
@@ -16,61 +19,80 @@ import Banner from '../ui/Banner';
 import EndedCallNotice from './EndedCallNotice';
 import MinimizedCallBar from './MinimizedCallBar';
 
+/** A notice that stayed would be a call log with one entry. */
+export const NOTICE_TIMEOUT_MS = 120_000;
+
 function selectMinimizedCall(state) {
   return selectIsCallMinimized(state) ? selectCall(state) : null;
 }
 
 // One at a time, so that a small screen keeps room for its content.
-function useCallNotice() {
+function CallNotice() {
   const dispatch = useDispatch();
-  const minimizedCall = useSelector(selectMinimizedCall);
   const endedCall = useSelector(selectEndedCallNotice);
-  const hasMissedCall = useSelector(selectHasMissedCall);
-  useAnnouncement(hasMissedCall && 'Missed call');
+  const isFocused = useIsFocused();
 
-  if (minimizedCall) return <MinimizedCallBar call={minimizedCall} />;
+  if (!isFocused) return null;
   if (endedCall) return <EndedCallNotice notice={endedCall} />;
-  if (!hasMissedCall) return null;
   return (
     <Banner
       icon={PhoneMissed}
       title="Missed call"
+      isLarge
       onDismiss={() => dispatch(missedCallNoticeDismissed())}
     />
   );
 }
 
+const CALL_NOTICE = <CallNotice />;
+
+function useCallNotice() {
+  const dispatch = useDispatch();
+  const endedCall = useSelector(selectEndedCallNotice);
+  const hasMissedCall = useSelector(selectHasMissedCall);
+  useAnnouncement(hasMissedCall && 'Missed call');
+
+  useEffect(() => {
+    if (!endedCall) return undefined;
+    const timeoutId = setTimeout(() => dispatch(endedCallNoticeDismissed()), NOTICE_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [endedCall, dispatch]);
+
+  return endedCall || hasMissedCall ? CALL_NOTICE : null;
+}
+
 /**
- * Shows the minimised call, or the notice that follows a call, at the top of every screen. Its
- * height is added to the top safe-area inset of `children`, which keeps their content clear of it.
+ * Shows the minimised call above every screen, and adds its height to their top safe-area inset.
+ * Otherwise it provides the notice that follows a call, which the focused screen shows.
  */
 export default function CallNoticeHost({ children }) {
   const notice = useCallNotice();
+  const minimizedCall = useSelector(selectMinimizedCall);
   const insets = useSafeAreaInsets();
   const [measuredHeight, setMeasuredHeight] = useState(0);
-  const noticeHeight = notice ? measuredHeight : 0;
+  const barHeight = minimizedCall ? measuredHeight : 0;
   const contentInsets = useMemo(
-    () => ({ ...insets, top: insets.top + noticeHeight }),
-    [insets, noticeHeight],
+    () => ({ ...insets, top: insets.top + barHeight }),
+    [insets, barHeight],
   );
 
   return (
-    <>
-      {notice && (
+    <ScreenNoticeContext value={minimizedCall ? null : notice}>
+      {minimizedCall && (
         <View
           onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
-          style={[styles.notice, { top: insets.top }]}
+          style={[styles.bar, { top: insets.top }]}
         >
-          {notice}
+          <MinimizedCallBar call={minimizedCall} />
         </View>
       )}
       <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
-    </>
+    </ScreenNoticeContext>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
+  bar: {
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,

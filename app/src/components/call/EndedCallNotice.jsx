@@ -2,23 +2,21 @@ import { getCallStatusText } from '@fiveline/client/presentation/callText.js';
 import { WEB_CALLER } from '@fiveline/contract/fields.js';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
-import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useBlockCaller } from '../../hooks/blocks/useBlockCaller';
 import { usePlaceCall } from '../../hooks/call/usePlaceCall';
+import { useSaveNumber } from '../../hooks/phonebook/useSaveNumber';
 import { selectBlockEntry } from '../../store/blocks/blocksSlice';
 import { selectNumberState } from '../../store/identity/identitySlice';
 import { endedCallNoticeDismissed } from '../../store/notices/noticesSlice';
+import { selectPhonebookEntry } from '../../store/phonebook/phonebookSlice';
 import Banner from '../ui/Banner';
-
-/** A notice that stayed would be a call log with one entry. */
-export const NOTICE_TIMEOUT_MS = 120_000;
 
 const END_REASON_HELP = {
   busy: "They're on another call.",
-  failed: 'Check your connection and try again.',
-  verificationFailed: "The other end's keys didn't match.",
+  failed: 'Check your connection.',
+  verificationFailed: "The keys didn't match.",
 };
 
 function selectCanPeerCall(state, peerNumber) {
@@ -36,11 +34,8 @@ export default function EndedCallNotice({ notice }) {
   const dismissNotice = () => dispatch(endedCallNoticeDismissed());
   const blocking = useBlockCaller(peerNumber, dismissNotice);
   const call = usePlaceCall();
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => dispatch(endedCallNoticeDismissed()), NOTICE_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, [notice, dispatch]);
+  const saveNumber = useSaveNumber();
+  const isSaved = useSelector((state) => Boolean(selectPhonebookEntry(state, peerNumber)));
 
   // A push, because navigating to an open Compose screen would readdress its draft.
   function openCompose() {
@@ -49,7 +44,9 @@ export default function EndedCallNotice({ notice }) {
   }
 
   const wasUnanswered = direction === 'outgoing' && !wasConnected;
-  const wasDropped = endReason === 'connectionLost' && peerNumber !== WEB_CALLER;
+  const hasNumber = peerNumber !== WEB_CALLER;
+  const wasDropped = endReason === 'connectionLost' && hasNumber;
+  const canSave = wasConnected && hasNumber && canPeerCall && !isSaved;
   const actions = [
     (wasUnanswered || wasDropped) && {
       label: 'Call again',
@@ -57,13 +54,15 @@ export default function EndedCallNotice({ notice }) {
       onPress: () => call.placeCall(peerNumber),
     },
     wasUnanswered && { label: 'Send a message', onPress: openCompose },
-    !wasUnanswered && canPeerCall && blocking,
+    canSave && { label: 'Save number', onPress: () => saveNumber(peerNumber) },
+    !wasUnanswered && canPeerCall && { ...blocking, color: 'text' },
   ];
 
   return (
     <Banner
       icon={PhoneOff}
-      tone="neutral"
+      tone={endReason === 'verificationFailed' ? 'warning' : 'neutral'}
+      isLarge
       title={getCallStatusText({ state: 'ended', direction, endReason })}
       message={END_REASON_HELP[endReason]}
       actions={actions.filter(Boolean)}

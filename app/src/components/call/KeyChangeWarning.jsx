@@ -1,8 +1,7 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasKeyChanged } from '../../hooks/keys/useHasKeyChanged';
-import Banner from '../ui/Banner';
+import KeyChangeBanner from '../keys/KeyChangeBanner';
 
 /** Renders nothing unless the peer's key differs from the one pinned for the number. */
 export default function KeyChangeWarning({ call: { peerNumber, peerPublicKey } }) {
@@ -11,11 +10,7 @@ export default function KeyChangeWarning({ call: { peerNumber, peerPublicKey } }
 
   return (
     <View style={styles.warning}>
-      <Banner
-        icon={TriangleAlert}
-        title="This number's key changed"
-        message="It may belong to someone else now."
-      />
+      <KeyChangeBanner />
     </View>
   );
 }

@@ -4,16 +4,17 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useErrorToast } from '../../hooks/useErrorToast';
-import { selectNotificationPermission } from '../../store/device/deviceSlice';
+import { selectIsOnline, selectNotificationPermission } from '../../store/device/deviceSlice';
 import { requestNotificationPermission } from '../../store/device/deviceThunks';
 import { selectNumberState } from '../../store/identity/identitySlice';
 import { updateReachability } from '../../store/identity/identityThunks';
 import Banner from '../ui/Banner';
 import OfflineBanner from '../ui/OfflineBanner';
 
-/** One banner for each reason why a call would not reach this phone. */
+/** One banner for each reason why a call would not reach this phone. Offline, no other matters. */
 export default function HomeNotices() {
   const dispatch = useDispatch();
+  const isOnline = useSelector(selectIsOnline);
   const notificationPermission = useSelector(selectNotificationPermission);
   const isDoNotDisturbOn = useSelector(selectNumberState)?.isDoNotDisturbOn;
   const { runAction: dispatchThunk, isPending } = useAsyncAction(dispatch, {
@@ -24,9 +25,9 @@ export default function HomeNotices() {
     return { label, isLoading: isPending, onPress: () => dispatchThunk(thunk) };
   }
 
+  if (!isOnline) return <OfflineBanner message="Calls can't reach you right now." />;
   return (
     <>
-      <OfflineBanner message="Calls can't reach you right now." />
       {notificationPermission !== null && notificationPermission !== 'granted' && (
         <Banner
           icon={BellOff}

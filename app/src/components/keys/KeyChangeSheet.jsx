@@ -1,4 +1,4 @@
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import FingerprintCard from '../settings/FingerprintCard';
 import Button from '../ui/Button';
@@ -7,7 +7,7 @@ import SheetLayout from '../ui/SheetLayout';
 export default function KeyChangeSheet({ number, publicKey, onAccept, onCancel }) {
   return (
     <SheetLayout
-      icon={ShieldAlert}
+      icon={TriangleAlert}
       tone="warning"
       title="Their key changed"
       message={`${number} may be someone else now. Check that their Settings shows this fingerprint.`}

@@ -1,7 +1,6 @@
 import { getErrorText } from '@fiveline/client/presentation/errorText.js';
 import { ERROR_CODES } from '@fiveline/contract/errors.js';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -19,6 +18,7 @@ import ErrorText from '../ui/ErrorText';
 import { showToast } from '../ui/showToast';
 import Spinner from '../ui/Spinner';
 import ComparisonSteps from './ComparisonSteps';
+import KeyChangeBanner from './KeyChangeBanner';
 import KeyOwner from './KeyOwner';
 
 const PEER_KEY_STEPS = [
@@ -77,13 +77,7 @@ export default function PeerFingerprint({ number, senderPublicKey }) {
           message="This is the key of its last holder."
         />
       )}
-      {hasKeyChanged && (
-        <Banner
-          icon={ShieldAlert}
-          title="This number's key changed"
-          message="It may belong to someone else now. Compare before you trust it."
-        />
-      )}
+      {hasKeyChanged && <KeyChangeBanner />}
       <FingerprintCard
         label={hasKeyChanged ? 'New fingerprint' : 'Their fingerprint'}
         publicKey={publicKey}

@@ -4,7 +4,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Send from 'lucide-react-native/icons/send';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { maxFontScales, spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
@@ -34,6 +34,7 @@ export default function ComposeToolbar({ draftImage, characterCount, canSend, is
         variant="caption"
         color={characterCount > MAX_TEXT_CODE_POINTS ? 'destructiveText' : 'textSecondary'}
         accessibilityLabel={`${countText} of ${limitText} characters`}
+        maxFontSizeMultiplier={maxFontScales.fixedLayout}
         style={styles.counter}
       >
         {countText} / {limitText}

@@ -14,6 +14,7 @@ export default function DraftImagePreview({ image, isDisabled, onExpand, onRemov
     <Card>
       <ListRow
         title="Image attached"
+        titleVariant="captionStrong"
         subtitle="Location removed"
         leading={
           <Touchable label="View image full screen" onPress={onExpand}>

@@ -1,5 +1,3 @@
-import { getErrorText } from '@fiveline/client/presentation/errorText.js';
-import { ERROR_CODES } from '@fiveline/contract/errors.js';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
@@ -9,13 +7,12 @@ import { useHasKeyChanged } from '../../hooks/keys/useHasKeyChanged';
 import { useBiometricLabels } from '../../hooks/useBiometricLabels';
 import { selectServerTime } from '../../store/messages/messagesSlice';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { KEY_CHANGED_TEXT } from '../keys/KeyChangeBanner';
 import AppText from '../ui/AppText';
 import IconButton from '../ui/IconButton';
 import NumberAvatar from '../ui/NumberAvatar';
 import Touchable from '../ui/Touchable';
 import { formatRelativeSentTime } from './formatSentTime';
-
-export const KEY_CHANGED_TEXT = getErrorText({ code: ERROR_CODES.keyChanged });
 
 /** The list recycles rows, so each draws its own part of the surrounding card. */
 export default function InboxRow({ header, isFirst, isLast, onOpen, onOpenMenu }) {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectServerTime } from '../../store/messages/messagesSlice';
-import { spacing } from '../../theme/tokens';
+import { maxFontScales, spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';
 import NumberAvatar from '../ui/NumberAvatar';
 import { formatSentTime } from './formatSentTime';
@@ -14,10 +14,14 @@ export default function SenderSummary({ header }) {
     <View style={styles.row}>
       <NumberAvatar number={header.from} size={40} />
       <View style={styles.text}>
-        <AppText role="heading" variant="number">
+        <AppText role="heading" variant="number" maxFontSizeMultiplier={maxFontScales.fixedLayout}>
           {header.from}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontScales.fixedLayout}
+        >
           {formatSentTime(header.sentAt, serverTime)}
         </AppText>
       </View>

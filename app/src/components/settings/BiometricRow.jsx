@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBiometricLabels } from '../../hooks/useBiometricLabels';
-import { useConfirmation } from '../../hooks/useConfirmation';
+import { LOCKED_OUT_TEXT, useScreenLockOffer } from '../../hooks/useScreenLockOffer';
 import { useServices } from '../../hooks/useServices';
 import { selectBiometricMethod } from '../../store/device/deviceSlice';
 import { refreshDeviceStatus } from '../../store/device/deviceThunks';
@@ -13,21 +13,10 @@ import { showToast } from '../ui/showToast';
 /** Shows whether messages can be opened on this phone. A tap runs a real authentication. */
 export default function BiometricRow() {
   const dispatch = useDispatch();
-  const { biometrics, permissions } = useServices();
-  const requestConfirmation = useConfirmation();
+  const { biometrics } = useServices();
+  const offerScreenLock = useScreenLockOffer();
   const { title, icon } = useBiometricLabels();
   const isReady = useSelector(selectBiometricMethod) !== 'none';
-
-  async function offerSystemSettings() {
-    const isAccepted = await requestConfirmation({
-      icon,
-      title: 'Set a screen lock',
-      message: "Messages open only behind a screen lock. Set one in your phone's settings.",
-      confirmLabel: 'Open Settings',
-      cancelLabel: 'Not now',
-    });
-    if (isAccepted) await permissions.openSettings();
-  }
 
   function showFailureToast() {
     showToast(`${title} didn't work. Try again.`, { tone: 'warning' });
@@ -37,13 +26,11 @@ export default function BiometricRow() {
     const result = await biometrics.authenticate('Check that you can open messages');
     if (result === 'success') showToast(`${title} works`, { tone: 'success' });
     if (result === 'failed') showFailureToast();
-    if (result === 'lockedOut') {
-      showToast('Too many tries. Lock and unlock your phone first.', { tone: 'warning' });
-    }
+    if (result === 'lockedOut') showToast(LOCKED_OUT_TEXT, { tone: 'warning' });
     await dispatch(refreshDeviceStatus());
   }
 
-  const check = useAsyncAction(isReady ? testAuthentication : offerSystemSettings, {
+  const check = useAsyncAction(isReady ? testAuthentication : offerScreenLock, {
     onError: showFailureToast,
   });
   const statusText = isReady ? 'Ready' : 'Not set';

@@ -1,58 +1,60 @@
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, toneColors } from '../../theme/tokens';
+import { colors, maxFontScales, radii, sizes, spacing, toneColors } from '../../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 
-function BannerAction({ label, isLoading, onPress, style }) {
+const TEXT_PROPS = { variant: 'captionStrong' };
+const LARGE_TEXT_PROPS = {
+  variant: 'bodyStrong',
+  maxFontSizeMultiplier: maxFontScales.largeBanner,
+};
+
+function BannerAction({ label, color = 'accent', textProps, isLoading, onPress }) {
   return (
-    <Touchable
-      label={label}
-      isDisabled={isLoading}
-      onPress={() => onPress()}
-      style={[styles.action, style]}
-    >
-      <AppText variant="captionStrong" color="accent">
+    <Touchable label={label} isDisabled={isLoading} onPress={() => onPress()} style={styles.action}>
+      <AppText {...textProps} color={color} isCentered>
         {label}
       </AppText>
     </Touchable>
   );
 }
 
-/** @param {{ actions?: { label: string, onPress: () => void, isLoading?: boolean }[] }} props */
+/**
+ * @param {{ actions?: { label: string, onPress: () => void, isLoading?: boolean,
+ *   color?: string }[] }} props `color` is a key of `colors`.
+ */
 export default function Banner({
   icon: Icon,
   tone = 'warning',
   title,
   message,
   actions = [],
+  isLarge = false,
   onDismiss,
 }) {
-  const hasInlineAction = actions.length === 1 && !message;
+  const textProps = isLarge ? LARGE_TEXT_PROPS : TEXT_PROPS;
 
   return (
     <View style={styles.banner}>
-      <View style={styles.summary}>
+      <View style={[styles.summary, onDismiss && styles.dismissibleSummary]}>
         {Icon && <Icon size={sizes.icon} color={toneColors[tone]} />}
-        <View style={styles.body}>
-          <View style={styles.text}>
-            <AppText variant="captionStrong">{title}</AppText>
-            {Boolean(message) && (
-              <AppText variant="caption" color="textSecondary">
-                {message}
-              </AppText>
-            )}
-          </View>
-          {hasInlineAction && <BannerAction {...actions[0]} />}
+        <View style={styles.text}>
+          <AppText {...textProps}>{title}</AppText>
+          {Boolean(message) && (
+            <AppText variant="caption" color="textSecondary">
+              {message}
+            </AppText>
+          )}
         </View>
         {onDismiss && <IconButton icon={X} label="Dismiss" variant="plain" onPress={onDismiss} />}
       </View>
-      {actions.length > 0 && !hasInlineAction && (
+      {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map((action) => (
-            <BannerAction key={action.label} {...action} style={styles.rowAction} />
+            <BannerAction key={action.label} textProps={textProps} {...action} />
           ))}
         </View>
       )}
@@ -71,24 +73,20 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.md,
   },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
-  },
-  text: { maxWidth: '100%', paddingVertical: spacing.md },
+  dismissibleSummary: { paddingRight: spacing.xs },
+  text: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  action: { maxWidth: '100%', justifyContent: 'center' },
-  rowAction: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
+  action: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
 });

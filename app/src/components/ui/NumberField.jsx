@@ -1,4 +1,4 @@
-import { NUMBER_ERROR_TEXT } from '@fiveline/client/presentation/numberText.js';
+import { NUMBER_ERROR_TEXT, separateDigits } from '@fiveline/client/presentation/numberText.js';
 import { NUMBER_LENGTH } from '@fiveline/contract/limits.js';
 import { parseNumber } from '@fiveline/contract/parseNumber.js';
 import { useState } from 'react';
@@ -33,13 +33,18 @@ export default function NumberField({
   return (
     <View style={styles.container}>
       <View style={[styles.field, Boolean(displayedErrorText) && styles.invalid]}>
-        <AppText aria-hidden color="textSecondary">
+        <AppText
+          aria-hidden
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontScales.fixedLayout}
+        >
           {label}
         </AppText>
         {value.length === NUMBER_LENGTH && <NumberAvatar number={value} size={34} />}
         {/* No `maxLength`: it would truncate pasted text into a different, valid number. */}
         <TextInput
           aria-label={label}
+          accessibilityValue={{ text: separateDigits(value) }}
           value={value}
           onChangeText={handleChangeText}
           onSubmitEditing={onSubmitEditing}

@@ -34,3 +34,9 @@ test('clears the refusal at the next valid input', () => {
 
   expect(screen.queryByRole('alert')).toBeNull();
 });
+
+test('has a complete number read digit by digit', () => {
+  enterText('73059');
+
+  expect(screen.getByLabelText('To')).toHaveAccessibilityValue({ text: '7 3 0 5 9' });
+});

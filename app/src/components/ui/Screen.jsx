@@ -4,14 +4,28 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenNoticeContext } from '../../context/ScreenNoticeContext';
 import { colors, spacing } from '../../theme/tokens';
 import Glow from './Glow';
 
-/** The frame of every screen: background, safe areas, gutters, scrolling and keyboard avoidance. */
-export default function Screen({ header, footer, isScrollable = true, contentStyle, children }) {
+/**
+ * The frame of every screen: background, safe areas, gutters, scrolling and keyboard avoidance.
+ * With `isNoticeShown={false}`, the screen renders `ScreenNoticeContext` itself.
+ */
+export default function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  isNoticeShown = true,
+  contentStyle,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  // Without a footer, the content scrolls under the bottom inset.
+  const scrolledInset = isScrollable && !footer ? bottomInset : 0;
+  const notice = use(ScreenNoticeContext);
 
   return (
     <View style={styles.screen}>
@@ -22,8 +36,14 @@ export default function Screen({ header, footer, isScrollable = true, contentSty
         keyboardVerticalOffset={-bottomInset}
         style={styles.fill}
       >
-        <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+        <View
+          style={[
+            styles.fill,
+            { paddingTop: insets.top, paddingBottom: bottomInset - scrolledInset },
+          ]}
+        >
           {header}
+          {isNoticeShown && notice && <View style={styles.notice}>{notice}</View>}
           {isScrollable ? (
             <ScrollView
               alwaysBounceVertical={false}
@@ -31,7 +51,7 @@ export default function Screen({ header, footer, isScrollable = true, contentSty
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
-                { paddingBottom: isAboveTabBar ? spacing.xxl : spacing.lg },
+                { paddingBottom: isAboveTabBar ? spacing.xxl : spacing.lg + scrolledInset },
                 contentStyle,
               ]}
             >
@@ -50,6 +70,7 @@ export default function Screen({ header, footer, isScrollable = true, contentSty
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: {
     gap: spacing.md,

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme/tokens';
+import { maxFontScales, sizes, spacing } from '../../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -33,6 +33,7 @@ export default function ScreenHeader({ title, subtitle, onBack, onClose, trailin
               role="heading"
               variant={isCompact ? 'bodyStrong' : 'title'}
               isCentered={isCompact}
+              maxFontSizeMultiplier={maxFontScales.fixedLayout}
             >
               {title}
             </AppText>
@@ -41,7 +42,12 @@ export default function ScreenHeader({ title, subtitle, onBack, onClose, trailin
         {trailing ?? (isCompact && <View style={styles.spacer} />)}
       </View>
       {Boolean(subtitle) && (
-        <AppText variant="caption" color="textSecondary" isCentered={isCompact}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          isCentered={isCompact}
+          maxFontSizeMultiplier={maxFontScales.fixedLayout}
+        >
           {subtitle}
         </AppText>
       )}

@@ -8,24 +8,27 @@ import Layer from './Layer';
 /** Provides `useSheet`, and shows the one open sheet over `children`. `isDisabled` closes it. */
 export default function SheetHost({ isDisabled = false, children }) {
   const [sheet, setSheet] = useState(null);
-  const onCloseRef = useRef(undefined);
+  const optionsRef = useRef({});
   const openCountRef = useRef(0);
 
   const controls = useMemo(() => {
-    function replaceSheet(nextSheet, nextOnClose) {
-      const previousOnClose = onCloseRef.current;
-      onCloseRef.current = nextOnClose;
+    function replaceSheet(nextSheet, nextOptions = {}) {
+      const { onClose } = optionsRef.current;
+      optionsRef.current = nextOptions;
       setSheet(nextSheet);
-      previousOnClose?.();
+      onClose?.();
     }
 
     return {
-      openSheet(content, { onClose } = {}) {
+      openSheet(content, options) {
         Keyboard.dismiss();
         openCountRef.current += 1;
-        replaceSheet({ content, key: openCountRef.current }, onClose);
+        replaceSheet({ content, key: openCountRef.current }, options);
       },
       closeSheet: () => replaceSheet(null),
+      closeSheetForCall(peerNumber) {
+        if (optionsRef.current.peerNumber !== peerNumber) replaceSheet(null);
+      },
     };
   }, []);
 

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -20,6 +21,9 @@ import {
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+/** Clears the tab bar's raised button, and the button in a screen's footer. */
+const BOTTOM_CLEARANCE = 96;
+
 const TONE_ICONS = {
   neutral: Info,
   success: CircleCheck,
@@ -29,6 +33,10 @@ const TONE_ICONS = {
 
 function ToastContent({ text, tone, action, onHide }) {
   const Icon = TONE_ICONS[tone];
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  // The library's own offset is fixed when the toast appears, and avoids only iOS's keyboard.
+  const marginBottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE;
   useAnnouncement(text);
 
   function runAction() {
@@ -37,7 +45,7 @@ function ToastContent({ text, tone, action, onHide }) {
   }
 
   return (
-    <View role="alert" style={[styles.toast, !action && styles.inert]}>
+    <View role="alert" style={[styles.toast, { marginBottom }, !action && styles.inert]}>
       <Icon size={sizes.icon} color={toneColors[tone]} />
       <AppText variant="captionStrong" style={styles.text}>
         {text}
@@ -60,14 +68,15 @@ const TOAST_CONFIG = {
 };
 
 export default function ToastHost() {
-  const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : durationsMs.standard;
 
   return (
     <Toast
       type="custom"
       config={TOAST_CONFIG}
-      topOffset={insets.top + spacing.sm}
+      position="bottom"
+      bottomOffset={0}
+      avoidKeyboard={false}
       animationConfig={{
         enter: { type: 'timing', duration },
         exit: { type: 'timing', duration: 0 },
@@ -86,7 +95,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.control,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: applyOpacity(colors.highlight, 0.22),
     borderRadius: radii.lg,
     boxShadow: `0 8px 24px ${applyOpacity(colors.scrim, 0.5)}`,
   },

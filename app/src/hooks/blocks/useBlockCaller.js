@@ -3,6 +3,7 @@ import GlobeOff from 'lucide-react-native/icons/globe-off';
 import { useDispatch } from 'react-redux';
 
 import { showToast } from '../../components/ui/showToast';
+import { declineCallFrom } from '../../store/call/callThunks';
 import { updateReachability } from '../../store/identity/identityThunks';
 import { useAsyncAction } from '../useAsyncAction';
 import { useConfirmation } from '../useConfirmation';
@@ -27,16 +28,18 @@ export function useBlockCaller(peerNumber, onBlocked) {
         'Web callers have no number to block, so this stops all of them. You can turn them back on in Settings.',
       confirmLabel: 'Turn off',
       isDestructive: true,
+      peerNumber,
     });
     if (!isConfirmed) return false;
     await dispatch(updateReachability({ allowsWebCallers: false }));
+    dispatch(declineCallFrom(peerNumber));
     showToast('Web callers are off', { tone: 'success' });
     return true;
   }
 
   const { runAction, isPending } = useAsyncAction(
     () => (isWebCaller ? confirmAndDisableWebCallers() : confirmAndBlockNumber(peerNumber)),
-    { onSuccess: (isBlocked) => isBlocked && onBlocked(), onError: useErrorToast() },
+    { onSuccess: (isBlocked) => isBlocked && onBlocked?.(), onError: useErrorToast() },
   );
 
   return {

@@ -9,6 +9,7 @@ import {
   showBlockToast,
 } from '../../components/blocks/blockFeedback';
 import { blockNumber } from '../../store/blocks/blocksThunks';
+import { declineCallFrom } from '../../store/call/callThunks';
 import { useConfirmation } from '../useConfirmation';
 import { useErrorToast } from '../useErrorToast';
 
@@ -28,11 +29,13 @@ export function useBlockNumber() {
       message: `${BLOCK_EFFECT_TEXT} You can unblock in Settings.`,
       confirmLabel: 'Block',
       isDestructive: true,
+      peerNumber: number,
     });
     if (!isConfirmed) return false;
 
     try {
       showBlockToast(number, await dispatch(blockNumber(number)));
+      dispatch(declineCallFrom(number));
       return true;
     } catch (error) {
       if (!(error instanceof FivelineError)) logError('blockNumber', error);

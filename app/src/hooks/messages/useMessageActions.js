@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
-import KeyRound from 'lucide-react-native/icons/key-round';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import Phone from 'lucide-react-native/icons/phone';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useStore } from 'react-redux';
 
@@ -8,9 +10,12 @@ import { showToast } from '../../components/ui/showToast';
 import { selectUnreadHeaders } from '../../store/messages/messagesSlice';
 import { deleteMessages } from '../../store/messages/messagesThunks';
 import { useBlockNumber } from '../blocks/useBlockNumber';
+import { selectPhonebookEntry } from '../../store/phonebook/phonebookSlice';
 import { useActionMenu } from '../useActionMenu';
 import { useAsyncAction } from '../useAsyncAction';
 import { useConfirmation } from '../useConfirmation';
+import { usePlaceCall } from '../call/usePlaceCall';
+import { useSaveNumber } from '../phonebook/useSaveNumber';
 
 /** What the user can do about a message and its sender, from an inbox row and from Message view. */
 export function useMessageActions({ onDeleted } = {}) {
@@ -19,6 +24,8 @@ export function useMessageActions({ onDeleted } = {}) {
   const openActionMenu = useActionMenu();
   const requestConfirmation = useConfirmation();
   const confirmAndBlockNumber = useBlockNumber();
+  const { placeCall } = usePlaceCall();
+  const saveNumber = useSaveNumber();
 
   const { runAction: runDeletion } = useAsyncAction(
     async (ids) => {
@@ -55,6 +62,12 @@ export function useMessageActions({ onDeleted } = {}) {
   }
 
   function openMessageMenu(header, { canDelete }) {
+    const isSaved = Boolean(selectPhonebookEntry(store.getState(), header.from));
+    const saveAction = {
+      label: 'Save to phonebook',
+      icon: BookmarkPlus,
+      onPress: () => saveNumber(header.from),
+    };
     const deleteAction = {
       label: 'Delete without opening',
       icon: Trash2,
@@ -64,7 +77,9 @@ export function useMessageActions({ onDeleted } = {}) {
     openActionMenu({
       title: `From ${header.from}`,
       actions: [
-        { label: 'Compare keys', icon: KeyRound, onPress: () => compareKeys(header) },
+        { label: 'Call', icon: Phone, onPress: () => placeCall(header.from) },
+        ...(isSaved ? [] : [saveAction]),
+        { label: 'Compare keys', icon: Fingerprint, onPress: () => compareKeys(header) },
         { label: 'Block', icon: Ban, isDestructive: true, onPress: () => blockSender(header) },
         ...(canDelete ? [deleteAction] : []),
       ],

@@ -12,12 +12,12 @@ import IncomingCallScreen from './IncomingCallScreen';
 export default function CallOverlay() {
   const call = useSelector(selectCall);
   const isRinging = useSelector(selectIsRinging);
-  const { closeSheet } = useSheet();
+  const { closeSheetForCall } = useSheet();
 
   useEffect(() => {
     Keyboard.dismiss();
-    closeSheet();
-  }, [call.roomId, closeSheet]);
+    closeSheetForCall(call.peerNumber);
+  }, [call.roomId, call.peerNumber, closeSheetForCall]);
 
   const CallScreen = isRinging ? IncomingCallScreen : ActiveCallScreen;
   return (

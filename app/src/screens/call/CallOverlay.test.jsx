@@ -4,11 +4,12 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { dialPhone, waitForCallState } from '../../../test/calls';
 import { renderApp } from '../../../test/renderApp';
 import { findControl, pressControl } from '../../../test/controls';
-import { NOTICE_TIMEOUT_MS } from '../../components/call/EndedCallNotice';
+import { NOTICE_TIMEOUT_MS } from '../../components/call/CallNoticeHost';
 import { callChanged, selectCall } from '../../store/call/callSlice';
 import { endCall } from '../../store/call/callThunks';
 import { keyObserved } from '../../store/keys/keysSlice';
 import { callEnded, selectEndedCallNotice } from '../../store/notices/noticesSlice';
+import { selectPhonebookEntries } from '../../store/phonebook/phonebookSlice';
 
 /** Renders 48271. `peer` is 73059. */
 async function renderWithPeer() {
@@ -107,6 +108,19 @@ describe('an incoming call', () => {
 
     await waitForCallState(phone, undefined);
     expect(phone.network.getRequests('blockNumber')).toEqual([{ number: '73059' }]);
+  });
+
+  test('can still be blocked when the caller hangs up and redials', async () => {
+    const system = await renderIncomingCall();
+    await pressControl('Block');
+    await act(async () => system.peer.store.dispatch(endCall()));
+    await act(() => dialPhone(system.peer, system.phone));
+    await waitForCallState(system.phone, 'ringing');
+
+    await pressControl('Block');
+
+    await waitFor(() => expect(system.peer.select(selectCall).endReason).toBe('declined'));
+    expect(system.phone.network.getRequests('blockNumber')).toEqual([{ number: '73059' }]);
   });
 
   test('keeps ringing when the block is cancelled', async () => {
@@ -237,6 +251,37 @@ describe('after a call', () => {
 
     await waitFor(() => expect(screen.queryByText('Call ended')).toBeNull());
     expect(phone.network.getRequests('blockNumber')).toEqual([{ number: '73059' }]);
+  });
+
+  test("the notice can save the peer's number", async () => {
+    const { phone } = await renderConnectedCall();
+    await pressControl('End');
+
+    await pressControl('Save number');
+
+    await waitFor(() => expect(screen.queryByText('Save number')).toBeNull());
+    expect(phone.select(selectPhonebookEntries)).toMatchObject([{ number: '73059' }]);
+  });
+
+  test('the notice gives way to a number entered on the Dial pad', async () => {
+    await renderUnansweredCall();
+    await findControl('Dismiss');
+    await pressControl('Dial pad');
+    await findControl('Call again');
+
+    await pressControl('7');
+
+    expect(screen.getByLabelText('Number: 7')).toBeOnTheScreen();
+    expect(screen.queryByText('Call again')).toBeNull();
+  });
+
+  test('a call that failed verification is not labelled as encrypted', async () => {
+    const { phone } = await renderConnectedCall();
+
+    await overrideCall(phone, { state: 'ended', endReason: 'verificationFailed' });
+
+    expect(screen.getByText("Couldn't secure the call")).toBeOnTheScreen();
+    expect(screen.queryByText('End-to-end encrypted')).toBeNull();
   });
 
   test.each([

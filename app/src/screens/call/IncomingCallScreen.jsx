@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import CallErrorText from '../../components/call/CallErrorText';
 import CallLayout from '../../components/call/CallLayout';
@@ -10,17 +10,12 @@ import RoundButton from '../../components/ui/RoundButton';
 import { useBlockCaller } from '../../hooks/blocks/useBlockCaller';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBackButton } from '../../hooks/useBackButton';
-import { selectCall } from '../../store/call/callSlice';
 import { acceptCall, endCall } from '../../store/call/callThunks';
 
 export default function IncomingCallScreen({ call }) {
   const dispatch = useDispatch();
-  const store = useStore();
   const acceptance = useAsyncAction(() => dispatch(acceptCall()));
-  const blocking = useBlockCaller(call.peerNumber, () => {
-    // Another call may have replaced this one while the request was pending.
-    if (selectCall(store.getState())?.roomId === call.roomId) dispatch(endCall());
-  });
+  const blocking = useBlockCaller(call.peerNumber);
   // Back has no counterpart on this screen, and must not reach the navigator below it.
   useBackButton(() => {});
 

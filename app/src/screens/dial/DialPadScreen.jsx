@@ -2,6 +2,7 @@ import { NUMBER_LENGTH } from '@fiveline/contract/limits.js';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
+import { use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -12,6 +13,7 @@ import Keypad, { KEY_GAP_RATIO } from '../../components/dial/Keypad';
 import RoundButton from '../../components/ui/RoundButton';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { ScreenNoticeContext } from '../../context/ScreenNoticeContext';
 import { usePlaceCall } from '../../hooks/call/usePlaceCall';
 import { useDialedNumber } from '../../hooks/dial/useDialedNumber';
 import { useSaveNumber } from '../../hooks/phonebook/useSaveNumber';
@@ -19,7 +21,7 @@ import { selectIsOnline } from '../../store/device/deviceSlice';
 import { sizes, spacing } from '../../theme/tokens';
 
 /** The height of all but the round buttons: header, digits, status, labels and padding. */
-const FIXED_CONTENT_HEIGHT = 226;
+const FIXED_CONTENT_HEIGHT = 244;
 const BUTTON_ROW_COUNT = 5;
 
 function useKeySize() {
@@ -41,6 +43,9 @@ export default function DialPadScreen({ navigation }) {
     onError: setError,
   });
   const isIncomplete = digits.length < NUMBER_LENGTH;
+  // The notice replaces the empty display, so that the keys stay where they are.
+  const notice = use(ScreenNoticeContext);
+  const isDisplayEmpty = digits === '' && !error && isOnline;
 
   function placeCall() {
     setError(null);
@@ -50,11 +55,18 @@ export default function DialPadScreen({ navigation }) {
   return (
     <Screen
       header={<ScreenHeader title="Dial pad" onClose={navigation.goBack} />}
+      isNoticeShown={false}
       contentStyle={styles.content}
     >
       <View style={styles.display}>
-        <DialDisplay digits={digits} />
-        <DialStatus error={error} isEmpty={digits === ''} />
+        {notice && isDisplayEmpty ? (
+          notice
+        ) : (
+          <>
+            <DialDisplay digits={digits} />
+            <DialStatus error={error} isEmpty={digits === ''} />
+          </>
+        )}
       </View>
       <View style={styles.controls}>
         <Keypad
@@ -97,7 +109,7 @@ export default function DialPadScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { gap: 0 },
-  display: { flexGrow: 1, justifyContent: 'center' },
-  controls: { flexGrow: 0.4, alignSelf: 'center', width: '88%', maxWidth: 320 },
+  display: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.sm },
+  controls: { alignSelf: 'center', width: '88%', maxWidth: 320 },
   actions: { flexDirection: 'row', paddingTop: spacing.xs },
 });

@@ -97,6 +97,7 @@ describe('calling', () => {
     await pressControl('Call');
 
     await pressControl('End');
+    await pressControl('Dismiss');
 
     expect(await screen.findByLabelText('No digits entered')).toBeOnTheScreen();
   });

@@ -67,6 +67,15 @@ test('says when the phone is offline', async () => {
   expect(screen.getByText('No connection')).toBeOnTheScreen();
 });
 
+test('shows no other notice while offline', async () => {
+  const { phone } = await renderApp();
+  await act(() => phone.store.dispatch(updateReachability({ isDoNotDisturbOn: true })));
+
+  await act(async () => phone.setOnline(false));
+
+  expect(screen.queryByText('Do not disturb is on')).toBeNull();
+});
+
 test('links to Settings when notifications are denied', async () => {
   const { phone } = await renderApp({
     prepare: ({ controls }) => controls.setPermission('notifications', 'denied'),

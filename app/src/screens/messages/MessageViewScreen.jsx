@@ -1,19 +1,17 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flame from 'lucide-react-native/icons/flame';
 import Reply from 'lucide-react-native/icons/reply';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
 
 import ImageViewer from '../../components/messages/ImageViewer';
-import { KEY_CHANGED_TEXT } from '../../components/messages/InboxRow';
 import MessageImage from '../../components/messages/MessageImage';
 import MessageStatus, { ExpiredMessage } from '../../components/messages/MessageStatus';
 import MessageText from '../../components/messages/MessageText';
 import SenderSummary from '../../components/messages/SenderSummary';
+import KeyChangeBanner from '../../components/keys/KeyChangeBanner';
 import AppText from '../../components/ui/AppText';
-import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
@@ -22,7 +20,7 @@ import { useHasKeyChanged } from '../../hooks/keys/useHasKeyChanged';
 import { useMessageActions } from '../../hooks/messages/useMessageActions';
 import { useOpenMessage } from '../../hooks/messages/useOpenMessage';
 import { selectHeader } from '../../store/messages/messagesSlice';
-import { colors, sizes, spacing } from '../../theme/tokens';
+import { colors, maxFontScales, sizes, spacing } from '../../theme/tokens';
 
 export default function MessageViewScreen({ navigation, route }) {
   const store = useStore();
@@ -66,7 +64,12 @@ function MessageView({ header, navigation }) {
       {message && (
         <View style={styles.notice}>
           <Flame size={sizes.iconSmall} color={colors.accent} />
-          <AppText variant="caption" color="textSecondary" style={styles.noticeText}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxFontScales.fixedLayout}
+            style={styles.noticeText}
+          >
             Deleted for good when you leave
           </AppText>
         </View>
@@ -83,10 +86,7 @@ function MessageView({ header, navigation }) {
     <ImageViewer image={expandedImage} onClose={() => setIsImageExpanded(false)}>
       <Screen header={screenHeader} footer={footer}>
         {message && hasKeyChanged && (
-          <Banner
-            icon={TriangleAlert}
-            title={KEY_CHANGED_TEXT}
-            message="Someone else may have the number now."
+          <KeyChangeBanner
             actions={[{ label: 'Compare keys', onPress: () => compareKeys(header) }]}
           />
         )}

@@ -20,7 +20,9 @@ import {
   replaceHolder,
   waitForAssertion,
 } from '../../../test/messages';
+import { selectCall } from '../../store/call/callSlice';
 import { acceptCall, endCall } from '../../store/call/callThunks';
+import { selectPhonebookEntries } from '../../store/phonebook/phonebookSlice';
 
 let system, server, phone, peer, pressBackButton;
 
@@ -216,4 +218,35 @@ test("warns before a reply goes to the number's next holder", async () => {
 
   expect(await screen.findByText('Trust new key and continue')).toBeOnTheScreen();
   await waitForEnvelopeCount(server, 0);
+});
+
+describe("the message's options", () => {
+  beforeEach(async () => {
+    await openMessage();
+    await pressControl('Options');
+  });
+
+  test('save the sender to the phonebook', async () => {
+    await pressControl('Save to phonebook');
+
+    await screen.findByText('Saved to phonebook');
+    expect(phone.select(selectPhonebookEntries)).toMatchObject([{ number: '73059' }]);
+  });
+
+  test('call the sender', async () => {
+    await pressControl('Call');
+
+    await screen.findByText('Ringing…');
+    expect(phone.select(selectCall).peerNumber).toBe('73059');
+  });
+
+  test('keep the message through the microphone prompt of a call on Android', async () => {
+    jest.spyOn(phone.services.callEngine, 'placeCall').mockReturnValue(new Promise(() => {}));
+    await pressControl('Call');
+
+    await setAppState(phone, 'background');
+    await setAppState(phone, 'active');
+
+    expect(screen.getByText(TEXT)).toBeOnTheScreen();
+  });
 });

@@ -3,6 +3,8 @@ import { createSlice } from '@reduxjs/toolkit';
 const initialState = {
   /** The call engine's call. An ended call stays briefly, so that its screen can say why. */
   call: null,
+  /** Covers the microphone prompt, during which an outgoing `call` does not exist yet. */
+  isBeingPlaced: false,
   isMinimized: false,
   /** Set once the app has been in the background while this call was ringing. */
   isRingingInNotification: false,
@@ -23,6 +25,9 @@ export const callSlice = createSlice({
     ringingMovedToNotification: (state) => {
       state.isRingingInNotification = true;
     },
+    callPlacementChanged: (state, { payload: isBeingPlaced }) => {
+      state.isBeingPlaced = isBeingPlaced;
+    },
     callMinimized: (state) => {
       state.isMinimized = true;
     },
@@ -36,6 +41,8 @@ export const callSlice = createSlice({
   selectors: {
     selectCall: (state) => state.call,
     selectActiveCall: ({ call }) => (call?.state === 'ended' ? null : call),
+    selectIsCallInSetup: ({ call, isBeingPlaced }) =>
+      isBeingPlaced || call?.state === 'ringing' || call?.state === 'connecting',
     selectIsRinging: ({ call }) => call?.direction === 'incoming' && call.state === 'ringing',
     selectIsRingingInNotification: (state) => state.isRingingInNotification,
     selectIsCallMinimized: (state) => state.isMinimized,
@@ -46,6 +53,7 @@ export const callSlice = createSlice({
 export const {
   callChanged,
   ringingMovedToNotification,
+  callPlacementChanged,
   callMinimized,
   callRestored,
   audioRouteChanged,
@@ -54,6 +62,7 @@ export const {
 export const {
   selectCall,
   selectActiveCall,
+  selectIsCallInSetup,
   selectIsRinging,
   selectIsRingingInNotification,
   selectIsCallMinimized,

@@ -1,8 +1,19 @@
-import { selectActiveCall, selectAudioRoute } from './callSlice';
+import {
+  callPlacementChanged,
+  selectActiveCall,
+  selectAudioRoute,
+  selectIsRinging,
+} from './callSlice';
 
 export function placeCall({ peerNumber, peerPublicKey }) {
-  return (dispatch, getState, { callEngine, identity }) =>
-    identity.runSignedIn(() => callEngine.placeCall({ peerNumber, peerPublicKey }));
+  return async (dispatch, getState, { callEngine, identity }) => {
+    dispatch(callPlacementChanged(true));
+    try {
+      await identity.runSignedIn(() => callEngine.placeCall({ peerNumber, peerPublicKey }));
+    } finally {
+      dispatch(callPlacementChanged(false));
+    }
+  };
 }
 
 export function acceptCall() {
@@ -11,6 +22,16 @@ export function acceptCall() {
 
 export function endCall() {
   return (dispatch, getState, { callEngine }) => callEngine.endCall();
+}
+
+/** Does nothing unless a call from `peerNumber` is ringing. */
+export function declineCallFrom(peerNumber) {
+  return (dispatch, getState) => {
+    const state = getState();
+    const isPeerRinging =
+      selectIsRinging(state) && selectActiveCall(state).peerNumber === peerNumber;
+    if (isPeerRinging) dispatch(endCall());
+  };
 }
 
 export function toggleMute() {

@@ -1,9 +1,7 @@
 import { RING_TIMEOUT_MS } from '@fiveline/contract/limits.js';
 
-import { selectCall } from '../call/callSlice';
+import { selectIsCallInSetup } from '../call/callSlice';
 import { selectAppState } from '../device/deviceSlice';
-
-const CALL_SETUP_STATES = ['ringing', 'connecting'];
 
 /**
  * Calls `onExit` when the user leaves the app, and returns a function that unsubscribes.
@@ -13,7 +11,7 @@ const CALL_SETUP_STATES = ['ringing', 'connecting'];
  */
 export function subscribeToAppExit(store, onExit) {
   const isInBackground = () => selectAppState(store.getState()) === 'background';
-  const isCallInSetup = () => CALL_SETUP_STATES.includes(selectCall(store.getState())?.state);
+  const isCallInSetup = () => selectIsCallInSetup(store.getState());
   let wasInBackground = isInBackground();
   let backgroundedAt = null;
 
