@@ -69,6 +69,16 @@ export const scenes = {
     await website.tap('End');
     await phone.waitForText('Missed call');
     await capture(phone, 'missed-notice');
+
+    await phone.controls.setPermission('microphone', 'granted');
+    await website.tap('Call again');
+    await phone.tap('Accept');
+    await phone.waitForText('Connected');
+    await capture(phone, 'connected-web');
+
+    await website.tap('End');
+    await phone.getButton('Dismiss').waitFor();
+    await capture(phone, 'ended-web-notice');
   },
 
   async rareStates({ openPhone, capture }) {

@@ -125,6 +125,9 @@ export const scenes = {
     await openMessage(phone, { text: TEXT, image: await createPhoto(phone, LANDSCAPE_SIZE) });
     await phone.waitForText(TEXT);
     await capture(phone, 'message');
+    await phone.tap('Options');
+    await capture(phone, 'message-options');
+    await phone.tap('Cancel');
     await phone.tap('View image full screen');
     await capture(phone, 'message-zoom');
     await phone.page.getByLabel('Image in the message').dblclick({ position: { x: 270, y: 150 } });

@@ -42,9 +42,12 @@ export const scenes = {
 
     await phone.controls.setAppState('background');
     await phone.controls.setAppState('active');
-    await phone.controls.setOnline(false);
     await phone.waitForText('Notifications are off');
     await capture(phone, 'home-notices');
+
+    await phone.controls.setOnline(false);
+    await phone.waitForText('No connection');
+    await capture(phone, 'home-offline');
   },
 
   async recovery({ openPhone, capture }) {
@@ -59,6 +62,11 @@ export const scenes = {
     const number = await findUnusedNumber();
     await phone.dial('');
     await capture(phone, 'dial-empty');
+
+    await phone.controls.setClipboardText('020 7946 0018');
+    await phone.tap('Paste');
+    await phone.waitForText(/^Too long/);
+    await capture(phone, 'dial-paste-refused');
 
     for (const digit of number.slice(0, 4)) await phone.tap(digit);
     await capture(phone, 'dial-incomplete');

@@ -1,6 +1,9 @@
+import { COLLECTIONS } from '@fiveline/contract/documents.js';
 import { RECONNECT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@fiveline/contract/limits.js';
 
+import { firestore } from '../../../e2e/support/server.js';
 import { DIAL_FORM_STATES } from '../../../e2e/website/dialFormStates.js';
+import { waitForRoomId } from '../../../e2e/website/offlineCallee.js';
 
 export const scenes = {
   async dialForm({ openWebsite, capture }) {
@@ -34,6 +37,16 @@ export const scenes = {
 
     await website.tap('End');
     await capture(website, 'ended');
+  },
+
+  async replacedKey({ openPhone, openWebsite, capture }) {
+    const [phone, website] = await Promise.all([openPhone(), openWebsite()]);
+    const [roomId] = await Promise.all([waitForRoomId(website), website.call(phone.number)]);
+    await phone.waitForText('Incoming call');
+    const room = firestore.collection(COLLECTIONS.calls).doc(roomId);
+    await room.update({ calleePublicKey: 'A'.repeat(43) });
+    await website.waitForText("Couldn't secure the call");
+    await capture(website, 'verification-failed');
   },
 
   async busy({ openPhone, openWebsite, capture }) {
