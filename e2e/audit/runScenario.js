@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { createRoomRequests } from '@fiveline/client/calls/createRoomRequests.js';
 import { generateSecret } from '@fiveline/client/crypto/random.js';
 
 import { waitForCallsToClear, waitForRelayConnection } from '../calls/callSteps.js';
@@ -88,8 +89,9 @@ async function runBlockedContact(blockedClient, phone, image) {
     calleePublicKey: message.recipientPublicKey,
     keyCommitment: generateSecret(sodium),
   };
-  await backend.startCall(call);
-  await backend.endCall({ roomId: call.roomId, endReason: 'noAnswer' });
+  const room = createRoomRequests({ backend }).openAppRoom(call);
+  await room.opening;
+  await room.closeRoom('noAnswer');
   return { call, message };
 }
 

@@ -47,8 +47,12 @@ export async function endRoom({ db, auth, clock }, room, endReason) {
   replaceIfUnchanged(batch, room, createTombstone(clock, endReason));
   batch.delete(getIncomingCallReference(db, room.id));
   addParticipantDeletions(db, batch, room.id);
-  await batch.commit();
-  if (room.get('from') === WEB_CALLER) await deleteAuthUser(auth, getWebCallerUid(room.id));
+  try {
+    await batch.commit();
+  } finally {
+    // A commit that reports a failure may have succeeded, and a retry then finds only the tombstone.
+    if (room.get('from') === WEB_CALLER) await deleteAuthUser(auth, getWebCallerUid(room.id));
+  }
 }
 
 /**

@@ -1,8 +1,9 @@
 import { createHmac } from 'node:crypto';
 
 import { IncomingCallSchema, RoomSchema } from '@fiveline/contract/documents.js';
+import { WriteBatch } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { SETTING_VALUES, createBase64, createCall, createWebCall } from '../../test/fixtures.js';
 import { decodeAuth, setUpServer } from '../../test/setUpServer.js';
@@ -195,6 +196,21 @@ describe('endCall', () => {
     await server.dependencies.auth.createUser({ uid: auth.uid });
 
     await webCaller.endCall({ roomId, endReason: 'hangUp' });
+
+    expect(await server.listAuthUids()).toEqual([]);
+  });
+
+  test("deletes a web caller's Auth user when the commit's response is lost", async () => {
+    const { roomId, auth } = await startWebCall();
+    await server.dependencies.auth.createUser({ uid: auth.uid });
+    const { commit } = WriteBatch.prototype;
+    vi.spyOn(WriteBatch.prototype, 'commit').mockImplementationOnce(async function () {
+      await commit.call(this);
+      throw new Error('The response was lost');
+    });
+    await expect(callee.endCall({ roomId, endReason: 'declined' })).rejects.toThrow('lost');
+
+    await callee.endCall({ roomId, endReason: 'declined' });
 
     expect(await server.listAuthUids()).toEqual([]);
   });
