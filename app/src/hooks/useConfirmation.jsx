@@ -3,8 +3,11 @@ import { useCallback } from 'react';
 import ConfirmationSheet from '../components/ui/ConfirmationSheet';
 import { useSheet } from './useSheet';
 
-/** Returns a function that opens a `ConfirmationSheet` and resolves whether the user confirmed. */
-export function useConfirmation() {
+/**
+ * Returns a function that opens `Sheet` with the given props, and resolves whether the user
+ * confirmed. `Sheet` also receives `onConfirm` and `onCancel`.
+ */
+export function useConfirmation(Sheet = ConfirmationSheet) {
   const { openSheet, closeSheet } = useSheet();
 
   return useCallback(
@@ -15,11 +18,11 @@ export function useConfirmation() {
           closeSheet();
         }
 
-        openSheet(
-          <ConfirmationSheet {...sheetProps} onConfirm={confirmAndClose} onCancel={closeSheet} />,
-          { onClose: () => resolve(false), peerNumber },
-        );
+        openSheet(<Sheet {...sheetProps} onConfirm={confirmAndClose} onCancel={closeSheet} />, {
+          onClose: () => resolve(false),
+          peerNumber,
+        });
       }),
-    [openSheet, closeSheet],
+    [Sheet, openSheet, closeSheet],
   );
 }

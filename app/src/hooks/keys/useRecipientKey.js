@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import KeyChangeSheet from '../../components/keys/KeyChangeSheet';
 import { getRecipientKey, trustKey } from '../../store/keys/keysThunks';
-import { useSheet } from '../useSheet';
+import { useConfirmation } from '../useConfirmation';
 
 /**
  * Returns `runWithRecipientKey(number, sendRequest)`, which calls `sendRequest(publicKey)` with a
@@ -12,19 +12,7 @@ import { useSheet } from '../useSheet';
  */
 export function useRecipientKey() {
   const dispatch = useDispatch();
-  const { openSheet, closeSheet } = useSheet();
-
-  function confirmKeyChange(key) {
-    return new Promise((resolve) => {
-      const acceptKey = () => {
-        resolve(true);
-        closeSheet();
-      };
-      openSheet(<KeyChangeSheet {...key} onAccept={acceptKey} onCancel={closeSheet} />, {
-        onClose: () => resolve(false),
-      });
-    });
-  }
+  const confirmKeyChange = useConfirmation(KeyChangeSheet);
 
   async function attemptRequest(number, sendRequest, options) {
     const { publicKey, isChanged } = await dispatch(getRecipientKey(number, options));
