@@ -26,7 +26,7 @@ export function addBlocksListeners(startListening) {
   startListening({ actionCreator: blocksLoaded, effect: retryPendingActions });
   startListening({
     actionCreator: identityEnded,
-    effect: (action, { extra: services }) =>
-      services.blocks.clearEntries().catch((error) => logError('clearBlocks', error)),
+    effect: (action, { extra: { blocks } }) =>
+      blocks.clearEntries().catch((error) => logError('clearBlocks', error)),
   });
 }

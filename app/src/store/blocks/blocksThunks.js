@@ -13,14 +13,16 @@ import {
   selectBlockEntry,
 } from './blocksSlice';
 
-export const loadBlocks = () => async (dispatch, getState, services) => {
-  try {
-    dispatch(blocksLoaded(await services.blocks.listEntries()));
-  } catch (error) {
-    logError('loadBlocks', error);
-    dispatch(blocksLoadFailed());
-  }
-};
+export function loadBlocks() {
+  return async (dispatch, getState, { blocks }) => {
+    try {
+      dispatch(blocksLoaded(await blocks.listEntries()));
+    } catch (error) {
+      logError('loadBlocks', error);
+      dispatch(blocksLoadFailed());
+    }
+  };
+}
 
 /**
  * Sends the pending action of `number`, and resolves whether the server confirmed it. If not, the
@@ -28,53 +30,65 @@ export const loadBlocks = () => async (dispatch, getState, services) => {
  *
  * @throws {FivelineError} `rate-limited`, or a final refusal, which also removes the entry.
  */
-export const sendPendingAction = (number) => async (dispatch, getState, services) => {
-  await dispatch(loadBlocks());
-  if (!selectIsOnline(getState())) return false;
-  try {
-    await services.blocks.sendPendingAction(number).finally(() => dispatch(loadBlocks()));
-    return true;
-  } catch (error) {
-    const isRefusedForGood = selectBlockEntry(getState(), number) === null;
-    if (isRefusedForGood || error.code === ERROR_CODES.rateLimited) throw error;
-    logError('sendPendingAction', error);
-    return false;
-  }
-};
+export function sendPendingAction(number) {
+  return async (dispatch, getState, { blocks }) => {
+    await dispatch(loadBlocks());
+    if (!selectIsOnline(getState())) return false;
+    try {
+      await blocks.sendPendingAction(number).finally(() => dispatch(loadBlocks()));
+      return true;
+    } catch (error) {
+      const isRefusalFinal = selectBlockEntry(getState(), number) === null;
+      if (isRefusalFinal || error.code === ERROR_CODES.rateLimited) throw error;
+      logError('sendPendingAction', error);
+      return false;
+    }
+  };
+}
 
-export const blockNumber = (number) => async (dispatch, getState, services) => {
-  assertOtherNumber(getState(), number);
-  await services.blocks.stageBlock(number);
-  return dispatch(sendPendingAction(number));
-};
+export function blockNumber(number) {
+  return async (dispatch, getState, { blocks }) => {
+    assertOtherNumber(getState(), number);
+    await blocks.stageBlock(number);
+    return dispatch(sendPendingAction(number));
+  };
+}
 
-export const unblockNumber = (number) => async (dispatch, getState, services) => {
-  await services.blocks.stageUnblock(number);
-  return dispatch(sendPendingAction(number));
-};
+export function unblockNumber(number) {
+  return async (dispatch, getState, { blocks }) => {
+    await blocks.stageUnblock(number);
+    return dispatch(sendPendingAction(number));
+  };
+}
 
-export const sendAllPendingActions = () => async (dispatch, getState) => {
-  await dispatch(loadBlocks());
-  const pendingEntries = selectBlockEntries(getState()).filter((entry) => entry.pendingAction);
-  for (const { number } of pendingEntries) {
-    await dispatch(sendPendingAction(number)).catch((error) =>
-      logError('sendAllPendingActions', error),
-    );
-  }
-};
+export function sendAllPendingActions() {
+  return async (dispatch, getState) => {
+    await dispatch(loadBlocks());
+    const pendingEntries = selectBlockEntries(getState()).filter((entry) => entry.pendingAction);
+    for (const { number } of pendingEntries) {
+      await dispatch(sendPendingAction(number)).catch((error) =>
+        logError('sendAllPendingActions', error),
+      );
+    }
+  };
+}
 
 /** Brings the list in line with the server's blocks. */
-export const reconcileBlocks = () => async (dispatch, getState, services) => {
-  await dispatch(sendAllPendingActions());
-  assertOnline(getState());
-  dispatch(hiddenBlocksListed(await services.blocks.reconcileEntries()));
-  await dispatch(loadBlocks());
-};
+export function reconcileBlocks() {
+  return async (dispatch, getState, { blocks }) => {
+    await dispatch(sendAllPendingActions());
+    assertOnline(getState());
+    dispatch(hiddenBlocksListed(await blocks.reconcileEntries()));
+    await dispatch(loadBlocks());
+  };
+}
 
 /** Resolves `true` as `unblockNumber` does, but throws instead of leaving the action pending. */
-export const deleteHiddenBlock = (blockId) => async (dispatch, getState, services) => {
-  assertOnline(getState());
-  await services.blocks.deleteHiddenBlock(blockId);
-  dispatch(hiddenBlockDeleted(blockId));
-  return true;
-};
+export function deleteHiddenBlock(blockId) {
+  return async (dispatch, getState, { blocks }) => {
+    assertOnline(getState());
+    await blocks.deleteHiddenBlock(blockId);
+    dispatch(hiddenBlockDeleted(blockId));
+    return true;
+  };
+}

@@ -15,26 +15,26 @@ export const callSlice = createSlice({
   name: 'call',
   initialState,
   reducers: {
-    callChanged: (state, { payload: call }) => {
+    callChanged(state, { payload: call }) {
       if (call?.roomId !== state.call?.roomId) {
         state.isMinimized = false;
         state.isRingingInNotification = false;
       }
       state.call = call;
     },
-    ringingMovedToNotification: (state) => {
+    ringingMovedToNotification(state) {
       state.isRingingInNotification = true;
     },
-    callPlacementChanged: (state, { payload: isBeingPlaced }) => {
+    callPlacementChanged(state, { payload: isBeingPlaced }) {
       state.isBeingPlaced = isBeingPlaced;
     },
-    callMinimized: (state) => {
+    callMinimized(state) {
       state.isMinimized = true;
     },
-    callRestored: (state) => {
+    callRestored(state) {
       state.isMinimized = false;
     },
-    audioRouteChanged: (state, { payload: audioRoute }) => {
+    audioRouteChanged(state, { payload: audioRoute }) {
       state.audioRoute = audioRoute;
     },
   },

@@ -13,10 +13,10 @@ export const deviceSlice = createSlice({
   },
   reducers: {
     deviceStatusChanged: (state, { payload: changes }) => ({ ...state, ...changes }),
-    screenRequested: (state, { payload: screenName }) => {
+    screenRequested(state, { payload: screenName }) {
       state.requestedScreen = screenName;
     },
-    requestedScreenShown: (state) => {
+    requestedScreenShown(state) {
       state.requestedScreen = null;
     },
   },

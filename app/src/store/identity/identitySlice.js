@@ -35,7 +35,7 @@ export const identitySlice = createSlice({
       phase: releaseCause ? 'released' : 'loading',
       releaseCause,
     }),
-    numberStatusChanged: (state, { payload: { numberState, clockOffsetMs } }) => {
+    numberStatusChanged(state, { payload: { numberState, clockOffsetMs } }) {
       state.numberState = numberState;
       state.clockOffsetMs = clockOffsetMs;
     },

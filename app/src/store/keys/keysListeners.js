@@ -26,16 +26,16 @@ async function lookUpAddedNumber({ payload: number }, { dispatch, getState }) {
 }
 
 /** Pins one entry per run. Its `phonebookLoaded` starts the next run. */
-async function storeFirstSeenKey(action, { dispatch, getState, extra: services }) {
+async function storeFirstObservedKey(action, { dispatch, getState, extra: { phonebook } }) {
   const key = selectPhonebookEntries(getState())
     .filter((entry) => entry.publicKey === null)
     .map(({ number }) => ({ number, publicKey: selectPinnedKey(getState(), number) }))
     .find(({ publicKey }) => publicKey !== null);
   if (!key) return;
   try {
-    dispatch(phonebookLoaded(await services.phonebook.pinKey(key)));
+    dispatch(phonebookLoaded(await phonebook.pinKey(key)));
   } catch (error) {
-    logError('storeFirstSeenKey', error);
+    logError('storeFirstObservedKey', error);
   }
 }
 
@@ -49,9 +49,12 @@ function observeSavedPeerKey({ payload: call }, { dispatch, getState }) {
 export function addKeysListeners(startListening) {
   startListening({ actionCreator: callChanged, effect: observeSavedPeerKey });
   startListening({ actionCreator: phonebookEntryAdded, effect: lookUpAddedNumber });
-  startListening({ matcher: isAnyOf(keysObserved, phonebookLoaded), effect: storeFirstSeenKey });
+  startListening({
+    matcher: isAnyOf(keysObserved, phonebookLoaded),
+    effect: storeFirstObservedKey,
+  });
   startListening({
     actionCreator: identityEnded,
-    effect: (action, { extra: services }) => services.directory.clearCache(),
+    effect: (action, { extra: { directory } }) => directory.clearCache(),
   });
 }

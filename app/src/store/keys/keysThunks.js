@@ -15,13 +15,15 @@ import { keyObserved, keyTrusted, selectChangedKey, selectPinnedKey } from './ke
  *
  * @throws {FivelineError} `no-connection` or `number-not-in-use`.
  */
-export const lookUpKey = (number) => async (dispatch, getState, services) => {
-  assertOnline(getState());
-  const { isInUse, publicKey } = await services.directory.lookUpNumber(number);
-  if (!isInUse) throw new FivelineError(ERROR_CODES.numberNotInUse, 'number has no holder');
-  dispatch(keyObserved({ number, publicKey }));
-  return publicKey;
-};
+export function lookUpKey(number) {
+  return async (dispatch, getState, { directory }) => {
+    assertOnline(getState());
+    const { isInUse, publicKey } = await directory.lookUpNumber(number);
+    if (!isInUse) throw new FivelineError(ERROR_CODES.numberNotInUse, 'number has no holder');
+    dispatch(keyObserved({ number, publicKey }));
+    return publicKey;
+  };
+}
 
 /**
  * Resolves the key to address `number` with, and whether it differs from the pinned one. A pinned
@@ -31,9 +33,8 @@ export const lookUpKey = (number) => async (dispatch, getState, services) => {
  * @returns {Promise<{ publicKey: string, isChanged: boolean }>}
  * @throws {FivelineError} `own-number`, `no-connection` or `number-not-in-use`.
  */
-export const getRecipientKey =
-  (number, { isPinStale = false } = {}) =>
-  async (dispatch, getState, services) => {
+export function getRecipientKey(number, { isPinStale = false } = {}) {
+  return async (dispatch, getState, { directory }) => {
     assertOtherNumber(getState(), number);
     assertOnline(getState());
     if (selectPhonebookStatus(getState()) !== 'loaded') await dispatch(loadPhonebook());
@@ -42,15 +43,18 @@ export const getRecipientKey =
     const needsFreshLookup = isPinStale || selectChangedKey(getState(), number) !== null;
     if (pinnedKey && !needsFreshLookup) return { publicKey: pinnedKey, isChanged: false };
 
-    if (needsFreshLookup) services.directory.clearCache();
+    if (needsFreshLookup) directory.clearCache();
     const publicKey = await dispatch(lookUpKey(number));
     return { publicKey, isChanged: publicKey !== selectPinnedKey(getState(), number) };
   };
+}
 
 /** Replaces the pinned key of a number, on disk too if the number is saved. */
-export const trustKey = (key) => async (dispatch, getState, services) => {
-  if (selectPhonebookEntry(getState(), key.number)) {
-    dispatch(phonebookLoaded(await services.phonebook.pinKey(key)));
-  }
-  dispatch(keyTrusted(key));
-};
+export function trustKey(key) {
+  return async (dispatch, getState, { phonebook }) => {
+    if (selectPhonebookEntry(getState(), key.number)) {
+      dispatch(phonebookLoaded(await phonebook.pinKey(key)));
+    }
+    dispatch(keyTrusted(key));
+  };
+}

@@ -26,11 +26,11 @@ export function addMessagesListeners(startListening) {
 
   startListening({
     actionCreator: identityEnded,
-    effect: (action, { extra: services }) => services.messages.eraseInbox(),
+    effect: (action, { extra: { messages } }) => messages.eraseInbox(),
   });
   // One of these follows every launch. A kill while an image was being picked leaves its file.
   startListening({
     matcher: isAnyOf(identityLoaded, identityEnded),
-    effect: (action, { extra: services }) => services.messages.deleteTemporaryImages(),
+    effect: (action, { extra: { messages } }) => messages.deleteTemporaryImages(),
   });
 }

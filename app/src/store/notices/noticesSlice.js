@@ -12,7 +12,7 @@ export const noticesSlice = createSlice({
   initialState,
   reducers: {
     /** `wasRinging` is true for an incoming call that this user never accepted. */
-    callEnded: (state, { payload: { call, wasRinging } }) => {
+    callEnded(state, { payload: { call, wasRinging } }) {
       const { peerNumber, direction, endReason, connectedAt } = call;
       if (wasRinging && endReason !== 'declined') {
         state.hasMissedCall = true;
@@ -20,10 +20,10 @@ export const noticesSlice = createSlice({
         state.endedCall = { peerNumber, direction, endReason, wasConnected: connectedAt !== null };
       }
     },
-    endedCallNoticeDismissed: (state) => {
+    endedCallNoticeDismissed(state) {
       state.endedCall = null;
     },
-    missedCallNoticeDismissed: (state) => {
+    missedCallNoticeDismissed(state) {
       state.hasMissedCall = false;
     },
   },
