@@ -16,7 +16,8 @@ export function createFakeBackend(server) {
   let sessionToken = null;
   let isOnline = true;
 
-  const getHolder = () => [...numbers.values()].find((r) => r.deviceToken === sessionToken);
+  const getHolder = () =>
+    [...numbers.values()].find((record) => record.deviceToken === sessionToken);
   const { setOnline, ...callBackend } = calls.createCallBackend(() => getHolder()?.number);
 
   function createMethod(name, handleRequest) {
@@ -37,15 +38,15 @@ export function createFakeBackend(server) {
   }
 
   function subscribeToEnvelopes(number, onEnvelopes, onError) {
-    function observer() {
-      if (!isOnline || !envelopeObservers.has(observer)) return;
+    function emitSnapshot() {
+      if (!isOnline || !envelopeObservers.has(emitSnapshot)) return;
       onEnvelopes([...envelopes.values()].filter(({ to }) => to === number));
     }
-    envelopeObservers.add(observer);
+    envelopeObservers.add(emitSnapshot);
     errorListeners.add(onError);
-    Promise.resolve().then(observer);
+    Promise.resolve().then(emitSnapshot);
     return () => {
-      envelopeObservers.delete(observer);
+      envelopeObservers.delete(emitSnapshot);
       errorListeners.delete(onError);
     };
   }
@@ -72,7 +73,8 @@ export function createFakeBackend(server) {
     },
 
     network: {
-      getRequests: (name) => requests.filter((r) => r.name === name).map((r) => r.request),
+      getRequests: (name) =>
+        requests.filter((entry) => entry.name === name).map((entry) => entry.request),
 
       setOnline(nextIsOnline) {
         isOnline = nextIsOnline;

@@ -74,7 +74,9 @@ export function createFakeServer() {
   }
 
   function registerDevice({ publicKey, registrationSecret }) {
-    let record = [...numbers.values()].find((r) => r.registrationSecret === registrationSecret);
+    let record = [...numbers.values()].find(
+      (candidate) => candidate.registrationSecret === registrationSecret,
+    );
     while (!record) {
       const number = freeNumbers.shift();
       if (!number) throw createServerError(ERROR_CODES.poolExhausted);

@@ -54,8 +54,8 @@ function useCallNotice() {
 
   useEffect(() => {
     if (!endedCall) return undefined;
-    const timeoutId = setTimeout(() => dispatch(endedCallNoticeDismissed()), NOTICE_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
+    const timerId = setTimeout(() => dispatch(endedCallNoticeDismissed()), NOTICE_TIMEOUT_MS);
+    return () => clearTimeout(timerId);
   }, [endedCall, dispatch]);
 
   return endedCall || hasMissedCall ? CALL_NOTICE : null;

@@ -11,14 +11,14 @@ export default function CallTimer({ connectedAt, ...textProps }) {
   const [elapsedMs, setElapsedMs] = useState(() => Date.now() - connectedAt);
 
   useEffect(() => {
-    let timeoutId;
+    let timerId;
     function updateElapsedTime() {
       const nextElapsedMs = Date.now() - connectedAt;
       setElapsedMs(nextElapsedMs);
-      timeoutId = setTimeout(updateElapsedTime, SECOND_MS - (nextElapsedMs % SECOND_MS));
+      timerId = setTimeout(updateElapsedTime, SECOND_MS - (nextElapsedMs % SECOND_MS));
     }
     updateElapsedTime();
-    return () => clearTimeout(timeoutId);
+    return () => clearTimeout(timerId);
   }, [connectedAt]);
 
   return (

@@ -62,7 +62,7 @@ function ToastContent({ text, tone, action, onHide }) {
 }
 
 // The library keeps a hidden toast mounted, where a screen reader would still find its text.
-const TOAST_CONFIG = {
+const RENDERERS_BY_TOAST_TYPE = {
   custom: ({ isVisible, text1, props, hide }) =>
     isVisible && <ToastContent text={text1} {...props} onHide={hide} />,
 };
@@ -73,7 +73,7 @@ export default function ToastHost() {
   return (
     <Toast
       type="custom"
-      config={TOAST_CONFIG}
+      config={RENDERERS_BY_TOAST_TYPE}
       position="bottom"
       bottomOffset={0}
       avoidKeyboard={false}

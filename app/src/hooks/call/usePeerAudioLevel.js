@@ -17,7 +17,7 @@ export function usePeerAudioLevel(isConnected) {
 
   useEffect(() => {
     if (!shouldPoll) return undefined;
-    let timeoutId;
+    let timerId;
     let isStopped = false;
 
     async function pollLevel() {
@@ -29,7 +29,7 @@ export function usePeerAudioLevel(isConnected) {
     }
 
     function schedulePoll() {
-      timeoutId = setTimeout(
+      timerId = setTimeout(
         () => pollLevel().catch((error) => logError('getPeerAudioLevel', error)),
         POLL_INTERVAL_MS,
       );
@@ -38,7 +38,7 @@ export function usePeerAudioLevel(isConnected) {
     schedulePoll();
     return () => {
       isStopped = true;
-      clearTimeout(timeoutId);
+      clearTimeout(timerId);
       level.set(0);
     };
   }, [shouldPoll, callEngine, level]);

@@ -8,7 +8,7 @@ const keyPairEntries = { publicKey: Bytes32Schema, secretKey: Bytes32Schema };
 
 export function createIdentityRecords({ secureStorage, storage }) {
   return {
-    /** The spec's DeviceIdentity or, until the registry has answered, a pending registration. */
+    /** The keys with the number and device token or, until those arrive, the registration secret. */
     deviceIdentity: createStoredRecord({
       storage: secureStorage,
       key: 'deviceIdentity',

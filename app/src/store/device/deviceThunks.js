@@ -41,10 +41,11 @@ export function watchAppState() {
 
 export function watchNetwork() {
   return (dispatch, getState, { connectivity }) => {
-    let previous = null;
+    let previousNetwork = null;
     return connectivity.subscribe(({ isOnline, type }) => {
-      const hasSwitched = previous !== null && (!previous.isOnline || previous.type !== type);
-      previous = { isOnline, type };
+      const hasSwitched =
+        previousNetwork !== null && (!previousNetwork.isOnline || previousNetwork.type !== type);
+      previousNetwork = { isOnline, type };
       dispatch(deviceStatusChanged({ isOnline }));
       if (isOnline && hasSwitched) dispatch(networkSwitched());
     });

@@ -246,15 +246,15 @@ describe('a request that outlives its number', () => {
 
   /** Starts a signed-in request that stays pending until the test settles it. */
   async function startPendingRequest({ services }) {
-    const settlers = {};
+    const resolvers = {};
     const request = jest
       .fn()
       .mockImplementationOnce(
-        () => new Promise((resolve, reject) => Object.assign(settlers, { resolve, reject })),
+        () => new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject })),
       );
     const result = services.identity.runSignedIn(request);
     await waitFor(() => expect(request).toHaveBeenCalled());
-    return { request, result, ...settlers };
+    return { request, result, ...resolvers };
   }
 
   test('is not repeated under the next number', async () => {
