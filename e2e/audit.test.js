@@ -13,9 +13,9 @@ import { MESSAGE_TEXT, runScenario } from './audit/runScenario.js';
 import { findParties, findPartiesByKey, findTraces } from './audit/traces.js';
 import { createNodeClient } from './support/createNodeClient.js';
 import { createSession } from './support/createSession.js';
-import { createServerDependencies } from './support/holderActions.js';
 import { getPushes } from './support/pushGateway.js';
 import {
+  createServerDependencies,
   dumpAuth,
   dumpFirestore,
   getNumberReference,

@@ -143,7 +143,10 @@ test('acceptance 12: a stored envelope holds only ciphertext, nonce, numbers and
 
   const documents = Object.values(await dumpFirestore());
   const strings = documents.flatMap(Object.values).filter((value) => typeof value === 'string');
-  const contents = [JSON.stringify(documents), ...strings.map((s) => Buffer.from(s, 'base64url'))];
+  const contents = [
+    JSON.stringify(documents),
+    ...strings.map((text) => Buffer.from(text, 'base64url')),
+  ];
   const jpegSignature = 'JFIF\0\x01\x01';
   const hasPlaintext = (content) =>
     content.includes('lighthouse') || content.includes(jpegSignature);

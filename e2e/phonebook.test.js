@@ -1,8 +1,9 @@
 import { MAX_PHONEBOOK_ENTRIES } from '@fiveline/contract/limits.js';
 
 import { createNodeClient } from './support/createNodeClient.js';
-import { addToPhonebook, replacePublicKey, submitNumber } from './support/holderActions.js';
+import { addToPhonebook, submitNumber } from './support/holderActions.js';
 import { getTextField, listEnvelopes } from './support/messageActions.js';
+import { replacePublicKey } from './support/server.js';
 import { expect, test } from './support/test.js';
 
 /** Returns `count` valid numbers, none of them the phone's own. */
@@ -13,7 +14,7 @@ function createOtherNumbers(phone, count) {
 
 async function listStoredEntries(phone) {
   const { database } = await phone.dumpStorage();
-  return database.phonebook_entries.toSorted((a, b) => a.position - b.position);
+  return database.phonebook_entries.toSorted((first, second) => first.position - second.position);
 }
 
 async function listStoredNumbers(phone) {

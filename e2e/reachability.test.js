@@ -4,13 +4,9 @@ import { RING_TIMEOUT_MS } from '@fiveline/contract/limits.js';
 import { advanceRoom } from '../functions/src/calls/advanceRoom.js';
 import { dialPhone, openTwoPhones, ringPhone } from './calls/callSteps.js';
 import { createNodeClient } from './support/createNodeClient.js';
-import {
-  createServerDependencies,
-  openBlockedNumbers,
-  submitNumber,
-} from './support/holderActions.js';
+import { openBlockedNumbers, submitNumber } from './support/holderActions.js';
 import { composeMessage, getInboxRows, listEnvelopes } from './support/messageActions.js';
-import { firestore } from './support/server.js';
+import { createServerDependencies, firestore } from './support/server.js';
 import { expect, test } from './support/test.js';
 import { waitUntil } from './support/waitUntil.js';
 

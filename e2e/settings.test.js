@@ -2,9 +2,9 @@ import { DAY_MS, NUMBER_LIFETIME_DAYS } from '@fiveline/contract/limits.js';
 
 import { sweepNumbers } from '../functions/src/numbers/sweepNumbers.js';
 import { createNodeClient } from './support/createNodeClient.js';
-import { addToPhonebook, createServerDependencies } from './support/holderActions.js';
+import { addToPhonebook } from './support/holderActions.js';
 import { getInboxRows, listEnvelopes } from './support/messageActions.js';
-import { getNumberReference } from './support/server.js';
+import { createServerDependencies, getNumberReference } from './support/server.js';
 import { expect, test } from './support/test.js';
 
 async function getStoredStatus(number) {

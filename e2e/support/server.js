@@ -1,16 +1,17 @@
 // The operator's view of the server. All tests share its data, so none of them clears it.
 
-import { randomInt } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { COLLECTIONS } from '@fiveline/contract/documents.js';
-import { MAX_NUMBER, MIN_NUMBER } from '@fiveline/contract/limits.js';
+import { KEY_BYTES, MAX_NUMBER, MIN_NUMBER } from '@fiveline/contract/limits.js';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { PROJECT_ID } from '../../dev/settings.js';
 import { getEmulatorEnv } from '../../dev/stack/emulators.js';
+import { DEV_SECRETS } from '../../dev/stack/functionsSettings.js';
 import { getEmulatorLogPath } from '../../dev/stack/paths.js';
 import { ports } from './ports.js';
 import { waitUntil } from './waitUntil.js';
@@ -60,4 +61,20 @@ export function getPushToken(number) {
   return waitUntil('the number record has a pushToken', async () =>
     (await getNumberReference(number).get()).get('pushToken'),
   );
+}
+
+/** Makes the registry give another key for `number`, as a dishonest server would. */
+export function replacePublicKey(number) {
+  const publicKey = randomBytes(KEY_BYTES).toString('base64url');
+  return getNumberReference(number).update({ publicKey });
+}
+
+/** The functions' dependencies, to run a scheduled handler from a test. */
+export function createServerDependencies({ clockOffsetMs = 0 } = {}) {
+  return {
+    db: firestore,
+    auth,
+    clock: { now: () => Date.now() + clockOffsetMs },
+    settings: { hashSecret: DEV_SECRETS.HASH_SECRET },
+  };
 }

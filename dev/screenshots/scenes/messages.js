@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@fiveline/contract/limits.js';
 
 import { createNodeClient } from '../../../e2e/support/createNodeClient.js';
-import { addToPhonebook, replacePublicKey } from '../../../e2e/support/holderActions.js';
+import { addToPhonebook } from '../../../e2e/support/holderActions.js';
 import {
   attachFile,
   composeMessage,
@@ -10,7 +10,11 @@ import {
   getInboxRows,
   getTextField,
 } from '../../../e2e/support/messageActions.js';
-import { findUnusedNumber, getNumberReference } from '../../../e2e/support/server.js';
+import {
+  findUnusedNumber,
+  getNumberReference,
+  replacePublicKey,
+} from '../../../e2e/support/server.js';
 import { waitUntil } from '../../../e2e/support/waitUntil.js';
 
 const TEXT =

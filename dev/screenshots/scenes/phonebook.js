@@ -1,9 +1,6 @@
 import { createNodeClient } from '../../../e2e/support/createNodeClient.js';
-import {
-  addToPhonebook,
-  replacePublicKey,
-  submitNumber,
-} from '../../../e2e/support/holderActions.js';
+import { addToPhonebook, submitNumber } from '../../../e2e/support/holderActions.js';
+import { replacePublicKey } from '../../../e2e/support/server.js';
 import { dispatchAction } from '../dispatchAction.js';
 
 const FIRST_NUMBERS = ['73059', '19406', '86235', '52918'];
