@@ -1,7 +1,7 @@
 import { auditScreen } from './accessibility/auditScreen.js';
 import { findOverflowingText } from './accessibility/inspectPage.js';
 import { createNodeClient } from './support/createNodeClient.js';
-import { addToPhonebook } from './support/holderActions.js';
+import { addToPhonebook } from './support/numberListActions.js';
 import { expect, test } from './support/test.js';
 import { registerOfflineCallee } from './website/offlineCallee.js';
 

@@ -1,8 +1,8 @@
 import { MAX_PHONEBOOK_ENTRIES } from '@fiveline/contract/limits.js';
 
 import { createNodeClient } from './support/createNodeClient.js';
-import { addToPhonebook, submitNumber } from './support/holderActions.js';
 import { getTextField, listEnvelopes } from './support/messageActions.js';
+import { addToPhonebook, submitNumber } from './support/numberListActions.js';
 import { replacePublicKey } from './support/server.js';
 import { expect, test } from './support/test.js';
 

@@ -2,8 +2,8 @@ import { DAY_MS, NUMBER_LIFETIME_DAYS } from '@fiveline/contract/limits.js';
 
 import { sweepNumbers } from '../functions/src/numbers/sweepNumbers.js';
 import { createNodeClient } from './support/createNodeClient.js';
-import { addToPhonebook } from './support/holderActions.js';
 import { getInboxRows, listEnvelopes } from './support/messageActions.js';
+import { addToPhonebook } from './support/numberListActions.js';
 import { createServerDependencies, getNumberReference } from './support/server.js';
 import { expect, test } from './support/test.js';
 

@@ -6,8 +6,8 @@ import { createRoomRequests } from '@fiveline/client/calls/createRoomRequests.js
 import { generateSecret } from '@fiveline/client/crypto/random.js';
 
 import { waitForCallsToClear, waitForRelayConnection } from '../calls/callSteps.js';
-import { openBlockedNumbers, submitNumber } from '../support/holderActions.js';
 import { composeMessage, createPhoto, getInboxRows } from '../support/messageActions.js';
+import { openBlockedNumbers, submitNumber } from '../support/numberListActions.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 export const MESSAGE_TEXT = 'The ferry leaves at dawn';

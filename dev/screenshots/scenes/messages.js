@@ -1,7 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@fiveline/contract/limits.js';
 
 import { createNodeClient } from '../../../e2e/support/createNodeClient.js';
-import { addToPhonebook } from '../../../e2e/support/holderActions.js';
 import {
   attachFile,
   composeMessage,
@@ -10,6 +9,7 @@ import {
   getInboxRows,
   getTextField,
 } from '../../../e2e/support/messageActions.js';
+import { addToPhonebook } from '../../../e2e/support/numberListActions.js';
 import {
   findUnusedNumber,
   getNumberReference,

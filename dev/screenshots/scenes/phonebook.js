@@ -1,5 +1,5 @@
 import { createNodeClient } from '../../../e2e/support/createNodeClient.js';
-import { addToPhonebook, submitNumber } from '../../../e2e/support/holderActions.js';
+import { addToPhonebook, submitNumber } from '../../../e2e/support/numberListActions.js';
 import { replacePublicKey } from '../../../e2e/support/server.js';
 import { dispatchAction } from '../dispatchAction.js';
 

@@ -1,5 +1,5 @@
 import { createNodeClient } from '../../../e2e/support/createNodeClient.js';
-import { submitNumber } from '../../../e2e/support/holderActions.js';
+import { submitNumber } from '../../../e2e/support/numberListActions.js';
 import { dispatchAction } from '../dispatchAction.js';
 
 export const scenes = {
