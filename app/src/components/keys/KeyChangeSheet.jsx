@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import FingerprintCard from '../settings/FingerprintCard';
 import Button from '../ui/Button';
 import SheetLayout from '../ui/SheetLayout';
+import FingerprintCard from './FingerprintCard';
 
 export default function KeyChangeSheet({ number, publicKey, onConfirm, onCancel }) {
   return (

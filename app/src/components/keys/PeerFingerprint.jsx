@@ -10,7 +10,6 @@ import { useOnlineRequest } from '../../hooks/useOnlineRequest';
 import { selectIsOnline } from '../../store/device/deviceSlice';
 import { selectChangedKey, selectPinnedKey } from '../../store/keys/keysSlice';
 import { lookUpKey, trustKey } from '../../store/keys/keysThunks';
-import FingerprintCard from '../settings/FingerprintCard';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
@@ -18,6 +17,7 @@ import ErrorText from '../ui/ErrorText';
 import { showToast } from '../ui/showToast';
 import Spinner from '../ui/Spinner';
 import ComparisonSteps from './ComparisonSteps';
+import FingerprintCard from './FingerprintCard';
 import KeyChangeBanner from './KeyChangeBanner';
 import KeyOwner from './KeyOwner';
 

@@ -4,7 +4,7 @@ import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { ServicesContext } from '../../context/ServicesContext';
-import FingerprintCard from './FingerprintCard';
+import FingerprintCard from '../keys/FingerprintCard';
 
 test.each([
   [320, 1, [4, 4]],

@@ -1,9 +1,9 @@
 import { useSelector } from 'react-redux';
 
 import ComparisonSteps from '../../components/keys/ComparisonSteps';
+import FingerprintCard from '../../components/keys/FingerprintCard';
 import KeyOwner from '../../components/keys/KeyOwner';
 import PeerFingerprint from '../../components/keys/PeerFingerprint';
-import FingerprintCard from '../../components/settings/FingerprintCard';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { selectIdentity } from '../../store/identity/identitySlice';
