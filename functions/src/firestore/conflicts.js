@@ -9,6 +9,8 @@ const CONFLICT_STATUSES = [
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.NOT_FOUND,
   GrpcStatus.ABORTED,
+  // The commit may have succeeded. The next attempt reads its result, like that of any other write.
+  GrpcStatus.UNKNOWN,
 ];
 
 /** Runs `operation` again whenever a concurrent write makes its commit fail. */
@@ -17,8 +19,9 @@ export async function retryOnConflict(operation) {
     try {
       return await operation();
     } catch (error) {
-      if (!CONFLICT_STATUSES.includes(error.code) || attemptCount === MAX_ATTEMPT_COUNT)
+      if (!CONFLICT_STATUSES.includes(error.code) || attemptCount === MAX_ATTEMPT_COUNT) {
         throw error;
+      }
     }
   }
 }
