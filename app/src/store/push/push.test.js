@@ -25,6 +25,14 @@ describe('the push token', () => {
     await waitFor(() => expect(getStoredPushToken(callee)).toBe(callee.controls.getPushToken()));
   });
 
+  test('is uploaded again after a failed upload', async () => {
+    const phone = await system.startPhone({
+      prepare: ({ network }) => network.failNext('updatePushToken'),
+    });
+
+    await waitFor(() => expect(getStoredPushToken(phone)).toBe(phone.controls.getPushToken()));
+  });
+
   test('is uploaded again when the system replaces it', async () => {
     callee.controls.setPushToken('replaced-token');
 
