@@ -55,8 +55,13 @@ export const blockNumber = defineCallable('blockNumber');
 export const unblockNumber = defineCallable('unblockNumber');
 export const listBlocks = defineCallable('listBlocks');
 
-// A request with an image occupies several copies of 4 MB until its commit completes.
-export const sendMessage = defineCallable('sendMessage', { memory: '1GiB', concurrency: 20 });
+// A request with an image occupies several copies of 4 MB until its commit completes, and on
+// a slow connection its upload outlasts the default timeout.
+export const sendMessage = defineCallable('sendMessage', {
+  memory: '1GiB',
+  concurrency: 20,
+  timeoutSeconds: 120,
+});
 export const markRead = defineCallable('markRead');
 export const onEnvelopeCreated = defineCreationTrigger(COLLECTIONS.envelopes, notifyRecipient);
 

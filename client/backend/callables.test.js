@@ -68,4 +68,16 @@ describe('a callable', () => {
 
     await expect(callables.heartbeat()).rejects.toMatchObject({ code: 'timeout' });
   });
+
+  test('allows the upload of a 3 MB image a minute', async () => {
+    const callables = await connectCallables((request, response) => {
+      vi.advanceTimersByTime(60_000);
+      request.resume().on('end', () => respondWith(200, { result: {} })(request, response));
+    });
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => vi.useRealTimers());
+    const image = { ciphertext: 'A'.repeat(4_000_000) };
+
+    await expect(callables.sendMessage({ image })).resolves.toEqual({});
+  });
 });

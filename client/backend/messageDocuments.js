@@ -5,6 +5,8 @@ import {
   ImageChunkSchema,
 } from '@fiveline/contract/documents.js';
 import { ERROR_CODES, FivelineError } from '@fiveline/contract/errors.js';
+import { getBase64Length } from '@fiveline/contract/fields.js';
+import { MAX_IMAGE_CIPHERTEXT_BYTES } from '@fiveline/contract/limits.js';
 import {
   collection,
   doc,
@@ -14,15 +16,18 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { awaitRequest, parseResponse } from './requests.js';
+import { awaitRequest, getTimeoutMs, parseResponse } from './requests.js';
 import { subscribeToQuery } from './subscriptions.js';
+
+// An image's size is unknown until it has arrived.
+const IMAGE_TIMEOUT_MS = getTimeoutMs(getBase64Length(MAX_IMAGE_CIPHERTEXT_BYTES));
 
 export function createMessageDocuments(firestore, connection) {
   // The rules deny reading a deleted document, so a denial and an absence both mean "not found".
-  async function readExisting(operation, read) {
+  async function readExisting(operation, read, timeoutMs) {
     let snapshot;
     try {
-      snapshot = await awaitRequest(operation, connection.runRead(read));
+      snapshot = await awaitRequest(operation, connection.runRead(read), timeoutMs);
     } catch (error) {
       if (error.cause?.code !== 'permission-denied') throw error;
     }
@@ -55,8 +60,8 @@ export function createMessageDocuments(firestore, connection) {
       const reference = doc(firestore, COLLECTIONS.imageBlobs, imageRef);
       const chunksReference = collection(reference, COLLECTIONS.imageChunks);
       const [blobSnapshot, chunksSnapshot] = await Promise.all([
-        readExisting('getImage', () => getDocFromServer(reference)),
-        readExisting('getImage', () => getDocsFromServer(chunksReference)),
+        readExisting('getImage', () => getDocFromServer(reference), IMAGE_TIMEOUT_MS),
+        readExisting('getImage', () => getDocsFromServer(chunksReference), IMAGE_TIMEOUT_MS),
       ]);
       const { nonce } = parseResponse('getImage', ImageBlobSchema, blobSnapshot.data());
       const chunks = chunksSnapshot.docs.map(

@@ -4,6 +4,9 @@ import { ERROR_CODES, FivelineError } from '@fiveline/contract/errors.js';
 import { REQUEST_TIMEOUT_MS } from '@fiveline/contract/limits.js';
 import * as v from 'valibot';
 
+/** 320 kbit/s */
+const SLOW_CONNECTION_BYTES_PER_MS = 40;
+
 const ServerErrorDetailsSchema = v.object({
   code: v.picklist(Object.values(ERROR_CODES)),
   retryAfterSeconds: v.optional(v.pipe(v.number(), v.finite())),
@@ -38,14 +41,19 @@ export function convertFirebaseError(operation, error) {
   });
 }
 
+/** Allows a transfer of `byteCount` bytes the time it takes on a slow mobile connection. */
+export function getTimeoutMs(byteCount) {
+  return REQUEST_TIMEOUT_MS + Math.ceil(byteCount / SLOW_CONNECTION_BYTES_PER_MS);
+}
+
 /** @throws {FivelineError} The converted rejection of `promise`, or `timeout`. */
-export async function awaitRequest(operation, promise) {
+export async function awaitRequest(operation, promise, timeoutMs = REQUEST_TIMEOUT_MS) {
   let timerId;
   const timeout = new Promise((resolve, reject) => {
     timerId = setTimeout(() => {
-      const message = `${operation} exceeded ${REQUEST_TIMEOUT_MS} ms`;
+      const message = `${operation} exceeded ${timeoutMs} ms`;
       reject(new FivelineError(ERROR_CODES.timeout, message));
-    }, REQUEST_TIMEOUT_MS);
+    }, timeoutMs);
   });
   try {
     return await Promise.race([promise, timeout]);
