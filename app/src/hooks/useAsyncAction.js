@@ -1,6 +1,6 @@
 import { logError } from '@fiveline/client/logError.js';
 import { FivelineError } from '@fiveline/contract/errors.js';
-import { useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 
 /**
  * Tracks the progress and the failure of `action`. `runAction` never rejects, and ignores a call
@@ -15,7 +15,8 @@ export function useAsyncAction(action, { onSuccess, onError } = {}) {
   async function runAction(...parameters) {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
-    setIsPending(true);
+    // An urgent update would render before `action` has sent its request.
+    startTransition(() => setIsPending(true));
     setError(null);
     try {
       const result = await action(...parameters);
