@@ -15,23 +15,24 @@ const PLATFORMS = ['ios', 'android'];
 
 const readJson = async (filePath) => JSON.parse(await readFile(filePath, 'utf8'));
 
-async function readBundle(directory, platform) {
+async function readBundle(directory, platform, hasSourceMaps) {
   const { fileMetadata } = await readJson(path.join(directory, 'metadata.json'));
   const bundlePath = path.join(directory, fileMetadata[platform].bundle);
-  const { sources } = await readJson(`${bundlePath}.map`);
+  const { sources } = hasSourceMaps ? await readJson(`${bundlePath}.map`) : { sources: [] };
   return { platform, sources, byteCount: (await stat(bundlePath)).size };
 }
 
 /**
  * Exports the phone bundles from the production entry point. As in the release builds, debug
- * information goes to a source map and not into the bytecode.
+ * information goes to a source map and not into the bytecode, unless `hasSourceMaps` is false.
  *
  * @returns {Promise<{ platform: string, sources: string[], byteCount: number }[]>}
  */
-export async function exportBundles() {
+export async function exportBundles({ hasSourceMaps = true } = {}) {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'fiveline-bundles-'));
   const args = [
-    ...['export', '--source-maps', '--output-dir', outputDirectory],
+    ...['export', '--output-dir', outputDirectory],
+    ...(hasSourceMaps ? ['--source-maps'] : []),
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   ];
@@ -40,7 +41,9 @@ export async function exportBundles() {
       cwd: path.join(REPOSITORY_DIRECTORY, 'app'),
       env: EXPO_ENV,
     });
-    return await Promise.all(PLATFORMS.map((platform) => readBundle(outputDirectory, platform)));
+    return await Promise.all(
+      PLATFORMS.map((platform) => readBundle(outputDirectory, platform, hasSourceMaps)),
+    );
   } finally {
     await rm(outputDirectory, { recursive: true });
   }
