@@ -21,7 +21,7 @@ Object.assign(process.env, getEmulatorEnv(ports));
 const app = initializeApp({ projectId: PROJECT_ID }, 'e2e');
 
 export const firestore = getFirestore(app);
-export const auth = getAuth(app);
+const auth = getAuth(app);
 
 /** Resolves the data of every document by its path, including those whose parent is deleted. */
 export async function dumpFirestore() {

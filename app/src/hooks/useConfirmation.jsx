@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import ConfirmationSheet from '../components/ui/ConfirmationSheet';
 import { useSheet } from './useSheet';
 
@@ -10,19 +8,17 @@ import { useSheet } from './useSheet';
 export function useConfirmation(Sheet = ConfirmationSheet) {
   const { openSheet, closeSheet } = useSheet();
 
-  return useCallback(
-    ({ peerNumber, ...sheetProps }) =>
-      new Promise((resolve) => {
-        function confirmAndClose() {
-          resolve(true);
-          closeSheet();
-        }
+  return function requestConfirmation({ peerNumber, ...sheetProps }) {
+    return new Promise((resolve) => {
+      function confirmAndClose() {
+        resolve(true);
+        closeSheet();
+      }
 
-        openSheet(<Sheet {...sheetProps} onConfirm={confirmAndClose} onCancel={closeSheet} />, {
-          onClose: () => resolve(false),
-          peerNumber,
-        });
-      }),
-    [Sheet, openSheet, closeSheet],
-  );
+      openSheet(<Sheet {...sheetProps} onConfirm={confirmAndClose} onCancel={closeSheet} />, {
+        onClose: () => resolve(false),
+        peerNumber,
+      });
+    });
+  };
 }

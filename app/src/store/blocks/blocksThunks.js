@@ -30,7 +30,7 @@ export function loadBlocks() {
  *
  * @throws {FivelineError} `rate-limited`, or a final refusal, which also removes the entry.
  */
-export function sendPendingAction(number) {
+function sendPendingAction(number) {
   return async (dispatch, getState, { blocks }) => {
     await dispatch(loadBlocks());
     if (!selectIsOnline(getState())) return false;
