@@ -56,6 +56,10 @@ test('dragging a row stores the new order', async ({ openPhone }) => {
   // The haptic impact marks the start of the drag.
   await expect.poll(() => phone.controls.getImpactCount()).toBe(1);
   await phone.page.mouse.move(target.x, target.y, { steps: 10 });
+  // The list reorders on a later frame than the move, and a release before it keeps the old order.
+  const thirdHandle = phone.page.getByTestId(`drag-handle-${third}`);
+  const getBottomEdge = ({ y, height }) => y + height;
+  await expect.poll(() => thirdHandle.boundingBox().then(getBottomEdge)).toBeLessThan(target.y);
   await phone.page.mouse.up();
 
   await expect.poll(() => listStoredNumbers(phone)).toEqual([second, third, first]);
