@@ -2,7 +2,7 @@ import { formatVerificationCode } from '@fiveline/client/presentation/callText.j
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { maxFontScales, spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
@@ -12,7 +12,11 @@ export default function VerificationCode({ code }) {
     <Card isPadded style={styles.card}>
       <IconTile icon={ShieldCheck} tone="success" />
       <View style={styles.text}>
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontScales.fixedLayout}
+        >
           Both of you should see
         </AppText>
         <AppText variant="number" accessibilityLabel={[...code].join(' ')}>
