@@ -6,7 +6,7 @@ import { retryOnConflict } from '../firestore/conflicts.js';
 import { computeKeyedHash } from '../hashes.js';
 import { readLookup, requireTarget, startLookup } from '../numbers/lookUpNumber.js';
 import { addMessageCreation, addMessageDeletion } from './messageDocuments.js';
-import { occupySlot, querySlotsOfRecipient } from './unreadSlots.js';
+import { occupySlot, readSlotUsage } from './unreadSlots.js';
 
 /** The tombstone outlives the envelope, so a retry that arrives after `markRead` stores nothing. */
 function getTombstoneReference({ db, settings }, envelopeId) {
@@ -30,12 +30,12 @@ function createEnvelope({ id, to, nonce, ciphertext, image }, sender, now) {
 
 async function storeMessage(dependencies, lookup, data) {
   const { db, clock, settings } = dependencies;
-  const [result, slots] = await Promise.all([
+  const [result, slotUsage] = await Promise.all([
     readLookup(db, lookup, [
       getTombstoneReference(dependencies, data.id),
       getBlockListReference(dependencies, data.to),
     ]),
-    querySlotsOfRecipient(dependencies, data.to).get(),
+    readSlotUsage(dependencies, { from: lookup.claims.number, to: data.to }),
   ]);
   const [tombstone, blockList] = result.extraSnapshots;
   if (tombstone.exists) return;
@@ -46,7 +46,7 @@ async function storeMessage(dependencies, lookup, data) {
   const envelope = createEnvelope(data, sender, clock.now());
 
   const batch = db.batch();
-  occupySlot(dependencies, batch, { envelope, occupiedSlots: slots.docs, blockId });
+  occupySlot(dependencies, batch, { envelope, slotUsage, blockId });
   batch.create(tombstone.ref, { expiresAt: envelope.expiresAt });
   addMessageCreation(db, batch, envelope, data.image);
   // A blocked message is created and deleted in one commit. It is never stored, yet its bytes

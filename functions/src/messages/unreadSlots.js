@@ -34,25 +34,34 @@ export function deleteSlotsOfBlock(db, blockId) {
   return deleteDocuments(getSlots(db).where('blockId', '==', blockId));
 }
 
+/** Reads the sender's slots in the recipient's inbox, and only counts those of other senders. */
+export async function readSlotUsage(dependencies, { from, to }) {
+  const senderHash = computeKeyedHash(dependencies.settings, 'senderHash', from);
+  const inboxSlots = querySlotsOfRecipient(dependencies, to);
+  const [ownSlots, deliveredSlots] = await Promise.all([
+    inboxSlots.where('senderHash', '==', senderHash).get(),
+    inboxSlots.where('blockId', '==', null).count().get(),
+  ]);
+  // Other senders' blocked messages do not count, or blocked senders could fill the inbox.
+  const ownBlockedCount = ownSlots.docs.filter((slot) => slot.get('blockId')).length;
+  return {
+    ownIndexes: ownSlots.docs.map((slot) => slot.get('index')),
+    unreadCount: deliveredSlots.data().count + ownBlockedCount,
+  };
+}
+
 /**
  * Adds the creation of a free slot to `batch`. Concurrent sends that select the same slot conflict,
  * which makes the limit per sender exact.
  *
- * @param occupiedSlots The snapshots of `querySlotsOfRecipient`.
+ * @param slotUsage The result of `readSlotUsage`.
  * @param {string | null} blockId The recipient's block of the sender.
  * @throws {FivelineError} `inbox-full`
  */
-export function occupySlot({ db, settings }, batch, { envelope, occupiedSlots, blockId }) {
+export function occupySlot({ db, settings }, batch, { envelope, slotUsage, blockId }) {
   const { unreadMessagesPerSender, unreadMessagesPerRecipient } = settings.rateLimits;
-  const senderHash = computeKeyedHash(settings, 'senderHash', envelope.from);
-  const isOwnSlot = (slot) => slot.get('senderHash') === senderHash;
-  const ownIndexes = occupiedSlots.filter(isOwnSlot).map((slot) => slot.get('index'));
-  // Other senders' blocked messages do not count, or blocked senders could fill the inbox.
-  const countedSlots = occupiedSlots.filter((slot) => isOwnSlot(slot) || !slot.get('blockId'));
-  if (
-    ownIndexes.length >= unreadMessagesPerSender ||
-    countedSlots.length >= unreadMessagesPerRecipient
-  ) {
+  const { ownIndexes, unreadCount } = slotUsage;
+  if (ownIndexes.length >= unreadMessagesPerSender || unreadCount >= unreadMessagesPerRecipient) {
     throw new FivelineError(ERROR_CODES.inboxFull, 'The recipient has too many unread messages');
   }
 
@@ -62,7 +71,7 @@ export function occupySlot({ db, settings }, batch, { envelope, occupiedSlots, b
   const id = computeKeyedHash(settings, 'slot', envelope.from, envelope.to, index);
   batch.create(getSlots(db).doc(id), {
     index,
-    senderHash,
+    senderHash: computeKeyedHash(settings, 'senderHash', envelope.from),
     recipientHash: computeKeyedHash(settings, 'recipientHash', envelope.to),
     envelopeHash: computeKeyedHash(settings, 'envelopeHash', envelope.id),
     blockId,
