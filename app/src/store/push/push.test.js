@@ -6,6 +6,8 @@ import { selectCall } from '../call/callSlice';
 import { endCall } from '../call/callThunks';
 import { selectRequestedScreen } from '../device/deviceSlice';
 
+const UNKNOWN_ROOM_ID = '3b241101-e2bb-4255-8caf-4136c566a962';
+
 let system;
 let caller;
 let callee;
@@ -104,6 +106,14 @@ describe('a call to a closed app', () => {
 
     await waitForCallState(phone, 'connected');
   });
+});
+
+test('a call push leaves the listeners of an open app running', async () => {
+  const listenForCalls = jest.spyOn(callee.services.callEngine, 'listenForCalls');
+
+  await callee.controls.fireWake({ type: 'call', roomId: UNKNOWN_ROOM_ID });
+
+  expect(listenForCalls).not.toHaveBeenCalled();
 });
 
 describe('a message push', () => {

@@ -29,14 +29,16 @@ function waitForState(isExpectedState) {
 
 /** Resolves whether the call of `roomId` is in progress on this device, fetching it if necessary. */
 function findCall(roomId) {
-  return async (dispatch, getState, { callEngine }) => {
+  return async (dispatch, getState, { callEngine, identity }) => {
     if (selectActiveCall(getState())?.roomId === roomId) return true;
 
     await dispatch(waitForState((state) => selectIdentity(state).phase !== 'loading'));
     if (!selectHasNumber(getState())) return false;
 
-    const isSuspended = selectAppState(getState()) === 'background';
-    await dispatch(startSession({ shouldReconnect: isSuspended && !selectActiveCall(getState()) }));
+    // An app that is open or in a call has live listeners, and restarting them would delay the ring.
+    const wasSuspended =
+      selectAppState(getState()) === 'background' && !selectActiveCall(getState());
+    await (wasSuspended ? dispatch(startSession({ shouldReconnect: true })) : identity.signIn());
     return callEngine.checkForCall(roomId);
   };
 }
