@@ -16,7 +16,10 @@ const ES_MODULE_PACKAGES = [
   '@?firebase',
 ];
 
-function createProject(platform) {
+// This code has no platform branch, so one preset covers it.
+const PLATFORM_INDEPENDENT_PATHS = ['<rootDir>/src/services/', '<rootDir>/src/store/'];
+
+function createProject(platform, ignoredPaths = []) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
@@ -24,7 +27,11 @@ function createProject(platform) {
     rootDir: __dirname,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: ['<rootDir>/src/**/*.test.{js,jsx}'],
-    testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(ios|android)\\.test\\.`],
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      `\\.(?!${platform})(ios|android)\\.test\\.`,
+      ...ignoredPaths,
+    ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
       '<rootDir>/test/setUpTests.js',
@@ -37,6 +44,7 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
-  testTimeout: 30_000,
+  projects: [createProject('ios'), createProject('android', PLATFORM_INDEPENDENT_PATHS)],
+  // With a cold cache, the first test of a run also waits for Babel.
+  testTimeout: 120_000,
 };

@@ -1,8 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import App from '../src/App';
 import { createTestSystem } from './createTestSystem';
+
+// The sortable list needs the native tag of its scroll view, which Jest's mock lacks.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 const SCREEN_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },

@@ -1,6 +1,4 @@
 import { configure } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
-import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -16,8 +14,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The sortable list needs the native tag of its scroll view, which Jest's mock lacks.
-ScrollView.prototype.getScrollableNode = () => 1;
+// React captures a stack trace for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
 
-setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

@@ -9,11 +9,33 @@ import { encodeWav } from '../../dev/assets/audioEncoding.js';
 
 const SAMPLE_RATE = 48_000;
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// This list replaces Playwright's, so it repeats the entries that the tests rely on.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  // Each of these costs every new window a renderer process that no test uses.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
 const CHROMIUM_ARGS = [
   '--allow-loopback-in-peer-connection',
   '--autoplay-policy=no-user-gesture-required',
   '--disable-background-networking',
   '--disable-component-update',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
   '--disable-gpu',
   '--disable-sync',
   // No page under test can reach another host.

@@ -7,6 +7,9 @@ import { createSession } from './createSession.js';
 
 export { describe, expect } from 'vitest';
 
+// Without a GPU, drawing the animations takes more CPU time than the tests themselves.
+const PAGE_OPTIONS = { reducedMotion: 'reduce' };
+
 async function printClients(clients) {
   for (const [index, { page, number = 'website', consoleLines }] of clients.entries()) {
     const text = page.isClosed() ? '(closed)' : await page.locator('body').innerText();
@@ -35,6 +38,8 @@ export const test = baseTest.extend({
     }
   },
 
-  openPhone: ({ session }, provideFixture) => provideFixture(session.openPhone),
-  openWebsite: ({ session }, provideFixture) => provideFixture(session.openWebsite),
+  openPhone: ({ session }, provideFixture) =>
+    provideFixture((options) => session.openPhone({ ...PAGE_OPTIONS, ...options })),
+  openWebsite: ({ session }, provideFixture) =>
+    provideFixture((options) => session.openWebsite({ ...PAGE_OPTIONS, ...options })),
 });
