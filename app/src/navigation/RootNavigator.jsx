@@ -16,6 +16,7 @@ import BlockedNumbersScreen from '../screens/settings/BlockedNumbersScreen';
 import FingerprintScreen from '../screens/settings/FingerprintScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import { requestedScreenShown, selectRequestedScreen } from '../store/device/deviceSlice';
+import { endedCallNoticeDismissed } from '../store/notices/noticesSlice';
 import { colors } from '../theme/tokens';
 import MainTabs from './MainTabs';
 
@@ -40,6 +41,9 @@ export default function RootNavigator() {
     dispatch(requestedScreenShown());
   }, [isReady, requestedScreen, navigationRef, dispatch]);
 
+  // The notice after a call shows no number, so its Block would seem to apply to this screen's.
+  const peerScreenListeners = { focus: () => dispatch(endedCallNoticeDismissed()) };
+
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -51,14 +55,19 @@ export default function RootNavigator() {
         <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="DialPad" component={DialPadScreen} />
-          <Stack.Screen name="Compose" component={ComposeScreen} />
+          <Stack.Screen name="Compose" component={ComposeScreen} listeners={peerScreenListeners} />
           {/* From iOS 26 a swipe anywhere goes back, so a slanted scroll would destroy the message. */}
           <Stack.Screen
             name="MessageView"
             component={MessageViewScreen}
+            listeners={peerScreenListeners}
             options={{ fullScreenGestureEnabled: false }}
           />
-          <Stack.Screen name="Fingerprint" component={FingerprintScreen} />
+          <Stack.Screen
+            name="Fingerprint"
+            component={FingerprintScreen}
+            listeners={peerScreenListeners}
+          />
           <Stack.Screen name="BlockedNumbers" component={BlockedNumbersScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
         </Stack.Navigator>

@@ -337,6 +337,17 @@ describe('after a call', () => {
     expect(phone.select(selectEndedCallNotice)).toBeNull();
   });
 
+  test('the notice does not follow the user to a screen about another number', async () => {
+    const { phone } = await renderIncomingCall();
+    await pressControl('Decline');
+    await findControl('Dismiss');
+
+    await pressControl(/^Messages/);
+    await pressControl('New message');
+
+    expect(phone.select(selectEndedCallNotice)).toBeNull();
+  });
+
   test('the notice can be dismissed', async () => {
     await renderIncomingCall();
     await pressControl('Decline');
