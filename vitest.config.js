@@ -12,6 +12,15 @@ const stackOptions = {
   hookTimeout: 60_000,
 };
 
+// Slow sweeps through faults and states. `npm run test:extended` runs them, and so does CI.
+const EXTENDED_TEST_FILES = [
+  'e2e/accessibility.test.js',
+  'e2e/calls/networkFaults.test.js',
+  'e2e/calls/outcomes.test.js',
+  'e2e/websiteDialForm.test.js',
+  'e2e/wrongClock.test.js',
+];
+
 // The phone app's tests run in Jest, which has React Native's presets: see app/jest.config.js.
 export default defineConfig({
   test: {
@@ -39,9 +48,18 @@ export default defineConfig({
           ...stackOptions,
           name: 'e2e',
           include: ['e2e/**/*.test.js'],
-          exclude: ['e2e/relay/**'],
+          exclude: ['e2e/relay/**', ...EXTENDED_TEST_FILES],
           sequence: { groupOrder: 2 },
           testTimeout: 150_000,
+        },
+      },
+      {
+        test: {
+          ...stackOptions,
+          name: 'e2e-extended',
+          include: EXTENDED_TEST_FILES,
+          sequence: { groupOrder: 3 },
+          testTimeout: 240_000,
         },
       },
     ],

@@ -45,6 +45,8 @@ function createProject(platform, ignoredPaths = []) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android', PLATFORM_INDEPENDENT_PATHS)],
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
   // With a cold cache, the first test of a run also waits for Babel.
   testTimeout: 120_000,
 };

@@ -2,6 +2,7 @@
 
 import { test as baseTest } from 'vitest';
 
+import { createTaskQueue } from '../../app/src/services/createTaskQueue.js';
 import { createBrowserPool } from './createBrowserPool.js';
 import { createSession } from './createSession.js';
 
@@ -9,6 +10,10 @@ export { describe, expect } from 'vitest';
 
 // Without a GPU, drawing the animations takes more CPU time than the tests themselves.
 const PAGE_OPTIONS = { reducedMotion: 'reduce' };
+
+// The Functions emulator starts a process for each overlapping request. A dozen phones that register
+// at once can therefore exceed the app's timeout.
+const enqueueLaunch = createTaskQueue();
 
 async function printClients(clients) {
   for (const [index, { page, number = 'website', consoleLines }] of clients.entries()) {
@@ -39,7 +44,9 @@ export const test = baseTest.extend({
   },
 
   openPhone: ({ session }, provideFixture) =>
-    provideFixture((options) => session.openPhone({ ...PAGE_OPTIONS, ...options })),
+    provideFixture((options) =>
+      enqueueLaunch(() => session.openPhone({ ...PAGE_OPTIONS, ...options })),
+    ),
   openWebsite: ({ session }, provideFixture) =>
     provideFixture((options) => session.openWebsite({ ...PAGE_OPTIONS, ...options })),
 });
