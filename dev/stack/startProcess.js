@@ -1,12 +1,14 @@
 import { appendFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
-import { stripVTControlCharacters } from 'node:util';
+import { promisify, stripVTControlCharacters } from 'node:util';
 
 import { execa } from 'execa';
+import treeKill from 'tree-kill';
 
 import { StartupError } from './StartupError.js';
 
-const STOP_TIMEOUT_MS = 30_000;
+const STOP_TIMEOUT_MS = 5_000;
+const signalProcessTree = promisify(treeKill);
 
 /**
  * Starts a server process. Its output goes to `logPath` and to `onOutput`.
@@ -27,12 +29,12 @@ export function startProcess({ name, command, args, cwd, env, readyPattern, logP
     stdin: 'ignore',
   });
 
-  // The whole group is signalled, because the Firebase CLI would wait for running functions.
-  function signalProcessGroup(signal) {
-    if (subprocess.exitCode === null && !subprocess.signalCode)
-      process.kill(-subprocess.pid, signal);
+  const isRunning = () => subprocess.exitCode === null && !subprocess.signalCode;
+
+  // An exit handler must be synchronous, so it can signal the group but not the tree.
+  function terminateProcessGroup() {
+    if (isRunning()) process.kill(-subprocess.pid, 'SIGTERM');
   }
-  const terminateProcessGroup = () => signalProcessGroup('SIGTERM');
   process.once('exit', terminateProcessGroup);
 
   const exited = subprocess.then(({ exitCode, signal }) => {
@@ -53,9 +55,11 @@ export function startProcess({ name, command, args, cwd, env, readyPattern, logP
   return {
     ready,
     exited,
+    // The Firestore emulator has a process group of its own, and the Firebase CLI stops it only
+    // once every function has finished, which may be never.
     async stop() {
-      terminateProcessGroup();
-      const timerId = setTimeout(() => signalProcessGroup('SIGKILL'), STOP_TIMEOUT_MS);
+      if (isRunning()) await signalProcessTree(subprocess.pid, 'SIGTERM');
+      const timerId = setTimeout(() => treeKill(subprocess.pid, 'SIGKILL'), STOP_TIMEOUT_MS);
       await exited;
       clearTimeout(timerId);
     },

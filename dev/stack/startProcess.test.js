@@ -35,6 +35,20 @@ test('stopping a server also signals the processes that it started', async () =>
   expect(lines).toContain('child stopped');
 });
 
+test('stopping a server also signals a descendant in another process group', async () => {
+  const lines = [];
+  const child = `trap 'echo child stopped; exit' TERM; echo ready; while :; do sleep 1; done`;
+  const spawnArguments = ['sh', ['-c', child], { detached: true, stdio: 'inherit' }];
+  const parent = `require('node:child_process').spawn(...${JSON.stringify(spawnArguments)})`;
+  const script = `exec '${process.execPath}' <<'END'\n${parent}\nEND`;
+  const service = await startScript(script, (line) => lines.push(line));
+  await service.ready;
+
+  await service.stop();
+
+  expect(lines).toContain('child stopped');
+});
+
 test('a server that exits before it is ready fails with the path of its log', async () => {
   const service = await startScript('exit 3');
 
