@@ -35,6 +35,8 @@ beforeEach(async () => {
   relay = await startCoturn();
   // These hooks run in reverse order, so every client disconnects first.
   onTestFinished(relay.stop);
+  // coturn creates its user database during the first request, and refuses a concurrent one with 401.
+  await requestAllocation(issueIceServer());
 });
 
 /** Issues credentials as the functions do. */
